@@ -1,10 +1,12 @@
-import currencies from 'currency-codes/data';
+import currencies from 'currency-codes';
 import Decimal from 'decimal.js';
 import { LIMITS } from './limits';
 import type { Amount } from './records';
 import { invalid } from './refusal';
 
-const DECIMALS = new Map(currencies.map(({ code, digits }) => [code, digits]));
+const DECIMALS = new Map(
+  currencies.data.map(({ code, digits }) => [code, digits]),
+);
 
 export const isCurrency = (code: string): boolean => DECIMALS.has(code);
 

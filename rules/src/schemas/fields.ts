@@ -24,9 +24,7 @@ export const day = z.iso
   .refine(inLivingYears, OUT_OF_YEARS);
 
 /** Control characters and half emoji cannot be stored in every database. */
-const UNSTORABLE =
-  // eslint-disable-next-line no-control-regex
-  /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]/gu;
+const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]/gu;
 
 export const text = (max: number): z.ZodString =>
   z
