@@ -1,0 +1,9 @@
+import { Stack } from 'expo-router';
+import { STACK } from '@/src/components/shell/stack';
+
+// A screen opened from a link or a notification has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function ShopLayout() {
+  return <Stack {...STACK} />;
+}

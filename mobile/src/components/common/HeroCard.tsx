@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { RADIUS, SPACE } from '@/src/constants/theme';
+import { useTheme } from '@/src/hooks/useTheme';
+import { Text } from './Text';
+
+interface Props extends ViewProps {
+  label: string;
+  value: string;
+  detail?: string;
+}
+
+/** The one dark card of a screen. Children use `onHero` and `onHeroSoft`. */
+export function HeroCard({
+  label,
+  value,
+  detail,
+  children,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      {...rest}
+      style={[styles.card, { backgroundColor: colors.hero }, style]}
+    >
+      <Text variant="label" color="onHeroSoft">
+        {label}
+      </Text>
+      <Text variant={value.length > 12 ? 'title' : 'display'} color="onHero">
+        {value}
+      </Text>
+      {!!detail && (
+        <Text variant="strong" color="onHeroSoft">
+          {detail}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs, padding: SPACE.xl, borderRadius: RADIUS.sheet },
+});

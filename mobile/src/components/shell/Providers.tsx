@@ -1,0 +1,28 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  ThemeProvider,
+} from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { DialogHost } from '@/src/components/common/DialogHost';
+import { ToastHost } from '@/src/components/common/ToastHost';
+import { DARK, LIGHT } from '@/src/constants/theme';
+import { ThemeContext } from '@/src/hooks/useTheme';
+
+export function Providers({ children }: { children: ReactNode }): ReactElement {
+  const theme = useColorScheme() === 'dark' ? DARK : LIGHT;
+  const base = theme.dark ? DarkTheme : DefaultTheme;
+  const colors = { ...base.colors, background: theme.colors.page };
+  return (
+    <ThemeContext value={theme}>
+      <ThemeProvider value={{ ...base, colors }}>
+        <StatusBar style="auto" />
+        {children}
+        <DialogHost root />
+        <ToastHost root />
+      </ThemeProvider>
+    </ThemeContext>
+  );
+}
