@@ -1,0 +1,22 @@
+import type { Day, Payment } from '@barbershop/rules/records';
+import { daySpan, iso } from '@barbershop/rules/time';
+import type { Book } from '@barbershop/sync/book';
+import { compareText } from '@/src/lib/lookups';
+
+/** The payments of one of the shop's days, voided ones too, latest first. */
+export function paymentsOn(
+  payments: Book['payments'],
+  day: Day,
+  zone: string,
+): Payment[] {
+  const { start, end } = daySpan(day, zone);
+  const [from, to] = [iso(start), iso(end)];
+  const found: Payment[] = [];
+  for (const payment of payments.values()) {
+    if (payment.paidAt >= from && payment.paidAt < to) found.push(payment);
+  }
+  return found.sort((a, b) => compareText(b.paidAt, a.paidAt));
+}
+
+export const itemNames = (payment: Payment): string =>
+  payment.items.map((item) => item.name).join(' + ');
