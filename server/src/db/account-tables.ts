@@ -9,9 +9,9 @@ export interface AccountTables {
   refresh_tokens: {
     hash: string;
     user_id: string;
-    family: string;
-    parent: string | null;
-    used_at: number | null;
+    /** Shared by all the tokens that descend from one sign-in. */
+    sign_in_id: string;
+    generation: number;
     expires_at: number;
   };
   reset_codes: {

@@ -8,8 +8,8 @@ const RECONNECT_MS = 500;
 /**
  * Carries "this shop changed" between the servers of one database. It notifies
  * after the commit, because a NOTIFY inside a transaction makes the commits of
- * all shops queue for one lock. A message that is lost costs only time: a long
- * poll looks again when it ends.
+ * all shops queue for one lock. A message that is lost costs only time: the
+ * phone's next long poll finds the change.
  */
 export class PostgresRelay {
   private readonly sender = randomUUID();

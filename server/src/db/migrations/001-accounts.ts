@@ -11,12 +11,11 @@ export const accounts = ({ key }: SchemaDialect): string[] => [
   `create table refresh_tokens (
     hash ${key} primary key,
     user_id ${key} not null references users on delete cascade,
-    family ${key} not null,
-    parent ${key},
-    used_at bigint,
+    sign_in_id ${key} not null,
+    generation integer not null,
     expires_at bigint not null)`,
   'create index refresh_tokens_user on refresh_tokens (user_id)',
-  'create index refresh_tokens_family on refresh_tokens (family)',
+  'create index refresh_tokens_sign_in on refresh_tokens (sign_in_id)',
 
   `create table reset_codes (
     user_id ${key} primary key references users on delete cascade,

@@ -47,7 +47,7 @@ export function shops(dialect: SchemaDialect): string[] {
       ${EDITABLE}`,
     ),
     'create unique index members_one_shop on members (user_id) where active = 1',
-    'create index members_former on members (user_id) where active = 0',
+    'create index members_user on members (user_id)',
 
     `create table invites (
       code ${key} primary key,
@@ -149,7 +149,8 @@ export function shops(dialect: SchemaDialect): string[] {
     ),
     `create unique index payments_once on payments (shop_id, appointment_id)
       where voided = 0`,
-    'create index payments_appointment on payments (shop_id, appointment_id)',
+    `create index payments_appointment
+      on payments (shop_id, appointment_id, paid_at)`,
     'create index payments_paid on payments (shop_id, paid_at, id)',
     `create index payments_member
       on payments (shop_id, member_id, paid_at, voided, total)`,
@@ -176,7 +177,8 @@ export function shops(dialect: SchemaDialect): string[] {
       updated_at bigint not null,
       ${to('appointments', 'id')}`,
     ),
-    'create index ratings_client on ratings (shop_id, client_id, id)',
+    'create index ratings_client on ratings (shop_id, client_id, updated_at)',
+    'create index ratings_time on ratings (shop_id, updated_at, id)',
 
     ...synced(
       'notifications',

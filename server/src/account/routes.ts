@@ -1,0 +1,26 @@
+import { name } from '@barbershop/rules/schemas/fields';
+import { z } from 'zod';
+import { endSignIns } from '../auth/sign-ins';
+import type { Routes } from '../context';
+import { noContent } from '../records/routes';
+import { deleteAccount, deleteShop } from './commands';
+
+export const accountRoutes: Routes = async (app, { context }) => {
+  app.post(
+    '/account/delete',
+    {
+      schema: {
+        tags: ['account'],
+        summary: 'Delete the caller’s shop (with its name) or their account',
+        body: z.object({ shopName: name.optional() }),
+        response: noContent,
+      },
+    },
+    async ({ userId, body: { shopName } }, reply) => {
+      if (shopName) await deleteShop(context, userId, shopName);
+      else await deleteAccount(context, userId);
+      await endSignIns(context, userId);
+      return reply.code(204).send();
+    },
+  );
+};

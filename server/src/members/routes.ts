@@ -1,0 +1,28 @@
+import type { Routes } from '../context';
+import { listPage } from '../records/list';
+import { pageOf, pageQuery, timePosition } from '../records/pages';
+import { addRecordRoutes } from '../records/routes';
+import { member } from '../records/schemas';
+import { readerFor } from '../shops/session';
+import { memberCommands } from './commands';
+import { toMember } from './rows';
+
+const schema = {
+  tags: ['members'],
+  summary: 'The members, former ones included, in order of joining',
+  querystring: pageQuery,
+  response: pageOf(member),
+};
+
+export const memberRoutes: Routes = async (app, { context }) => {
+  addRecordRoutes(app, context, memberCommands, member);
+
+  app.get('/members', { schema }, async (request) =>
+    listPage(await readerFor(context.store.db, request), {
+      table: 'members',
+      order: 'created_at',
+      position: timePosition(request.query),
+      toItem: toMember,
+    }),
+  );
+};
