@@ -1,13 +1,18 @@
-import { Stack } from 'expo-router';
+import '@/src/lib/zod-config';
 import { Providers } from '@/src/components/shell/Providers';
-import { STACK } from '@/src/components/shell/stack';
+import { RootStack } from '@/src/components/shell/RootStack';
 import { useInter } from '@/src/hooks/useInter';
+import { startDevice } from '@/src/services/device';
+
+export { CrashScreen as ErrorBoundary } from '@/src/screens/CrashScreen';
+
+void startDevice();
 
 export default function RootLayout() {
   if (!useInter()) return null;
   return (
     <Providers>
-      <Stack {...STACK} />
+      <RootStack />
     </Providers>
   );
 }

@@ -1,5 +1,1 @@
-import { Redirect } from 'expo-router';
-
-export default function Start() {
-  return <Redirect href="/agenda" />;
-}
+export { StartScreen as default } from '@/src/screens/StartScreen';

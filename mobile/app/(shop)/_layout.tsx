@@ -1,11 +1,13 @@
 import { Stack } from 'expo-router';
 import { STACK } from '@/src/components/shell/stack';
 import { TextHost } from '@/src/components/texts/TextHost';
+import { useServicesAfterCreate } from '@/src/hooks/shop/useServicesAfterCreate';
 
 // A screen opened from a link or a notification has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function ShopLayout() {
+  useServicesAfterCreate();
   return (
     <>
       <Stack {...STACK} />

@@ -2,7 +2,7 @@ import type { Book } from '@barbershop/sync/book';
 import { useDevice } from '@/src/store/useDevice';
 
 // At sign-out a screen's selectors run once more before it unmounts.
-let latest: Book | null = null;
+let latest = useDevice.getState().book;
 useDevice.subscribe(({ book }) => {
   latest = book ?? latest;
 });

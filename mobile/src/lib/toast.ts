@@ -1,4 +1,5 @@
 import { Refusal } from '@barbershop/rules/refusal';
+import { StorageFull, Unreachable } from '@barbershop/sync/errors';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { t } from '@/src/i18n';
@@ -23,9 +24,14 @@ export function toast(
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Only a refusal is worded for the user; any other error gets a general line. */
-export function toastError(error: unknown): void {
-  if (typeof error === 'string') toast(error, { error: true });
-  else if (error instanceof Refusal) toast(error.message, { error: true });
-  else toast(t('common.failed'), { error: true });
+const WORDED_FOR_USERS = [Refusal, Unreachable, StorageFull];
+
+export function messageOf(error: unknown): string {
+  if (typeof error === 'string') return error;
+  return WORDED_FOR_USERS.some((kind) => error instanceof kind)
+    ? (error as Error).message
+    : t('common.failed');
 }
+
+export const toastError = (error: unknown): void =>
+  toast(messageOf(error), { error: true });

@@ -7,7 +7,10 @@ import {
 } from 'react-hook-form';
 import { Field, type FieldProps } from './Field';
 
-interface Props<Values extends FieldValues, Parsed> extends FieldProps {
+export interface FormFieldProps<
+  Values extends FieldValues,
+  Parsed,
+> extends FieldProps {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
 }
@@ -16,7 +19,7 @@ export function FormField<Values extends FieldValues, Parsed>({
   control,
   name,
   ...rest
-}: Props<Values, Parsed>): ReactElement {
+}: FormFieldProps<Values, Parsed>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { DialogHost } from '@/src/components/common/DialogHost';
 import { ToastHost } from '@/src/components/common/ToastHost';
 import { DARK, LIGHT } from '@/src/constants/theme';
@@ -19,10 +19,14 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
     <ThemeContext value={theme}>
       <ThemeProvider value={{ ...base, colors }}>
         <StatusBar style="auto" />
-        {children}
+        <View style={[styles.page, { backgroundColor: theme.colors.page }]}>
+          {children}
+        </View>
         <DialogHost root />
         <ToastHost root />
       </ThemeProvider>
     </ThemeContext>
   );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

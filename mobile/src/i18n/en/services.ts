@@ -1,1 +1,22 @@
-export const services = {} as const;
+export const services = {
+  title: 'Services',
+  empty: 'No services yet',
+  emptyHint:
+    'Add what you offer, with its price and length. Every booking needs at least one.',
+  add: 'Add service',
+  toAgenda: 'Go to Agenda',
+  newTitle: 'New service',
+  editTitle: 'Edit service',
+  name: 'Name',
+  nameExample: 'Skin fade',
+  price: 'Price',
+  duration: 'Duration (minutes)',
+  usualLengths: 'Usual lengths',
+  minutes: '{{count}} min',
+  keepsBookings: 'Bookings already made keep their length',
+  archived: 'Archived',
+  archive: 'Archive',
+  restore: 'Offer again',
+  wasArchived: '{{name}} is archived',
+  undo: 'Undo',
+} as const;

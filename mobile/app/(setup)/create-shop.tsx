@@ -1,0 +1,1 @@
+export { CreateShopScreen as default } from '@/src/screens/CreateShopScreen';

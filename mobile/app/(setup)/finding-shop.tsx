@@ -1,0 +1,1 @@
+export { FindingShopScreen as default } from '@/src/screens/FindingShopScreen';

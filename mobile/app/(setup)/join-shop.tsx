@@ -1,0 +1,1 @@
+export { JoinShopScreen as default } from '@/src/screens/JoinShopScreen';
