@@ -1,7 +1,8 @@
 import type { Day, Payment } from '@barbershop/rules/records';
 import { daySpan, iso } from '@barbershop/rules/time';
 import type { Book } from '@barbershop/sync/book';
-import { compareText } from '@/src/lib/lookups';
+import { t } from '@/src/i18n';
+import { clientName, compareText } from '@/src/lib/lookups';
 
 /** The payments of one of the shop's days, voided ones too, latest first. */
 export function paymentsOn(
@@ -20,3 +21,6 @@ export function paymentsOn(
 
 export const itemNames = (payment: Payment): string =>
   payment.items.map((item) => item.name).join(' + ');
+
+export const payerName = (book: Book, { clientId }: Payment): string =>
+  clientId ? clientName(book, clientId) : t('finance.walkIn');
