@@ -8,11 +8,14 @@ import type { ClientText, TextRequest } from '@/src/lib/owed-texts';
 import { toastError } from '@/src/lib/toast';
 import { device, now, save } from '@/src/services/device';
 
-/** A share sheet can stay open while the booking ends, or its barber signs out. */
+/**
+ * Whether anything was marked. A share sheet can stay open while the booking
+ * ends or its barber signs out, so each booking is looked up afresh.
+ */
 async function mark(
   requests: TextRequest[],
   patchFor: (booking: Appointment) => AppointmentPatch | null,
-): Promise<void> {
+): Promise<boolean> {
   const changes = requests.flatMap(({ kind, appointmentIds }) =>
     appointmentIds.flatMap((id) => {
       const booking = device.state.book?.appointments.get(id);
@@ -24,7 +27,7 @@ async function mark(
       return patch ? [{ table: 'appointments' as const, id, patch }] : [];
     }),
   );
-  if (changes.length) await save(changes).catch(toastError);
+  return changes.length > 0 && !!(await save(changes).catch(toastError));
 }
 
 export const requestOf = ({ kind, visits }: ClientText): TextRequest => ({
@@ -33,7 +36,7 @@ export const requestOf = ({ kind, visits }: ClientText): TextRequest => ({
 });
 
 /** The mark names what the text said, so that it never covers a later move. */
-export function markShared(text: ClientText): Promise<void> {
+export function markShared(text: ClientText): Promise<boolean> {
   const at = iso(now());
   return mark([requestOf(text)], ({ id, clientId, start, memberId }) => {
     if (text.kind === 'cancellation') return { cancellationSentAt: at };
@@ -49,11 +52,11 @@ export function markShared(text: ClientText): Promise<void> {
 }
 
 /** "No text needed". */
-export const skipTexts = (requests: TextRequest[]): Promise<void> =>
+export const skipTexts = (requests: TextRequest[]): Promise<boolean> =>
   mark(requests, () => ({ textSkipped: true }));
 
 /** "Not sent?", or a skip undone: the texts are owed again. */
-export const requeueTexts = (requests: TextRequest[]): Promise<void> =>
+export const requeueTexts = (requests: TextRequest[]): Promise<boolean> =>
   mark(requests, (booking) => {
     const sent = SENT_MARK[newsOf(booking)];
     return { ...(booking[sent] && { [sent]: null }), textSkipped: false };

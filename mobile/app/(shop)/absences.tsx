@@ -1,0 +1,1 @@
+export { AbsencesScreen as default } from '@/src/screens/AbsencesScreen';

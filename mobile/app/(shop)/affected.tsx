@@ -1,0 +1,1 @@
+export { AffectedScreen as default } from '@/src/screens/AffectedScreen';

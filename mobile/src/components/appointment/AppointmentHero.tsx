@@ -1,0 +1,111 @@
+import { minutesLong } from '@barbershop/rules/appointments';
+import type { Appointment } from '@barbershop/rules/records';
+import { isAwaited, showsConflict } from '@barbershop/rules/status';
+import { MINUTE, daysBetween, spanOf } from '@barbershop/rules/time';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Badge } from '@/src/components/common/Badge';
+import { Row } from '@/src/components/common/Row';
+import { StatusBadge } from '@/src/components/common/StatusBadge';
+import { Text } from '@/src/components/common/Text';
+import { RADIUS, SPACE } from '@/src/constants/theme';
+import { useBook } from '@/src/hooks/useBook';
+import { useFormat } from '@/src/hooks/useFormat';
+import { useNow } from '@/src/hooks/useNow';
+import { useTheme } from '@/src/hooks/useTheme';
+import { t } from '@/src/i18n';
+import type { Format } from '@/src/lib/format';
+import { barberName, serviceNames } from '@/src/lib/lookups';
+import { visitsFrom } from '@/src/lib/series-visits';
+import { HeroFact } from './HeroFact';
+
+const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+const ROOMY = 380;
+
+function dayInWords(start: string, now: number, format: Format): string {
+  const [day, today] = [format.dayOf(start), format.dayOf(now)];
+  const near = NEAR_DAYS[daysBetween(today, day) + 1];
+  if (near) return `${t(`appointment.${near}`)}, ${format.date(start)}`;
+  const thisYear = day.slice(0, 4) === today.slice(0, 4);
+  return format.date(start, thisYear ? 'EEEE d MMM' : 'EEE d MMM yyyy');
+}
+
+export function AppointmentHero({
+  booking,
+}: {
+  booking: Appointment;
+}): ReactElement {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const format = useFormat();
+  const now = useNow();
+  const book = useBook((whole) => whole);
+  const { start, end } = spanOf(booking);
+  const late = isAwaited(booking.status) && now > start && now < end;
+  const later = visitsFrom(book, booking).length - 1;
+  const times = format.times(booking);
+  return (
+    <View style={[styles.card, { backgroundColor: colors.hero }]}>
+      <Row spread wrap>
+        <Text variant="label" color="onHeroSoft">
+          {dayInWords(booking.start, now, format)}
+        </Text>
+        <Row gap={SPACE.xs} wrap>
+          {showsConflict(booking) && <StatusBadge status="conflict" />}
+          <StatusBadge status={booking.status} />
+        </Row>
+      </Row>
+      <Text
+        variant={width >= ROOMY && times.length < 15 ? 'display' : 'title'}
+        color="onHero"
+        style={booking.status === 'cancelled' && styles.struck}
+      >
+        {times}
+      </Text>
+      <Text variant="item" color="onHeroSoft">
+        {serviceNames(book, booking.serviceIds)}
+      </Text>
+      <View style={[styles.rule, { backgroundColor: colors.onHeroSoft }]} />
+      <Row wrap style={styles.facts}>
+        <HeroFact
+          label={t('appointment.barber')}
+          value={barberName(book, booking.memberId)}
+        />
+        <HeroFact
+          label={t('appointment.length')}
+          value={t('appointment.minutes', { count: minutesLong(booking) })}
+        />
+        {!!booking.seriesId && (
+          <HeroFact
+            label={t('appointment.standing')}
+            value={
+              later
+                ? t('appointment.moreVisits', { count: later })
+                : t('appointment.lastVisit')
+            }
+          />
+        )}
+        {late && (
+          <Badge
+            tone="warn"
+            label={t('appointment.late', {
+              count: Math.ceil((now - start) / MINUTE),
+            })}
+          />
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 2,
+    padding: 20,
+    paddingVertical: 18,
+    borderRadius: RADIUS.sheet,
+  },
+  struck: { textDecorationLine: 'line-through' },
+  rule: { height: 1, marginVertical: 10, opacity: 0.22 },
+  facts: { columnGap: SPACE.xl },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/src/components/common/Text';
+
+interface Props {
+  label: string;
+  value: string;
+}
+
+export function HeroFact({ label, value }: Props): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Text variant="label" color="onHeroSoft">
+        {label}
+      </Text>
+      <Text variant="item" color="onHero">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fact: { flexShrink: 1, gap: 2 } });
