@@ -23,7 +23,7 @@ export interface Wish {
 }
 
 /** The second pass of a repeated hour cannot be named by its wall time. */
-const canBePicked = (at: number, zone: string): boolean =>
+export const canBePicked = (at: number, zone: string): boolean =>
   instantOf(dayOf(at, zone), clockOf(at, zone), zone) === at;
 
 /** Free starts in time order: each quarter hour, and both ends of each gap. */

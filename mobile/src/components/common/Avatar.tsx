@@ -10,7 +10,7 @@ interface Props {
   colour?: string;
 }
 
-function initialsOf(name: string): string {
+export function initialsOf(name: string): string {
   const letters = name
     .trim()
     .split(/\s+/)

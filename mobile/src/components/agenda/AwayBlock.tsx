@@ -1,0 +1,76 @@
+import { spanOf } from '@barbershop/rules/time';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { RADIUS } from '@/src/constants/theme';
+import { useFormat } from '@/src/hooks/useFormat';
+import { useTheme } from '@/src/hooks/useTheme';
+import type { Box } from '@/src/lib/agenda/grid';
+import type { Away } from '@/src/lib/agenda/plan';
+import { absenceName } from '@/src/lib/agenda/words';
+import { tapAbsence } from '@/src/services/agenda';
+import { Captions } from './Captions';
+
+interface Props {
+  away: Away;
+  barber: string;
+  box: Box;
+  rows: boolean;
+}
+
+export function AwayBlock({
+  away: { absence },
+  barber,
+  box,
+  rows,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const format = useFormat();
+  const { start, end } = spanOf(absence);
+  const [first, last] = [format.date(start), format.date(end - 1)];
+  const wholeDays = [start, end].every(
+    (at) => format.dayOf(at - 1) !== format.dayOf(at),
+  );
+  const dates = first === last ? first : `${first} – ${last}`;
+  const times =
+    first === last
+      ? format.times(absence)
+      : `${first} ${format.time(start)} – ${format.date(end)} ${format.time(end)}`;
+  const when = wholeDays ? dates : times;
+  const name = absenceName(absence);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${name}, ${when}, ${barber}`}
+      onPress={() => tapAbsence(absence)}
+      style={({ pressed }) => [
+        styles.away,
+        box,
+        {
+          backgroundColor: pressed ? colors.fill : colors.fillStrong,
+          borderColor: colors.outline,
+        },
+      ]}
+    >
+      <Captions
+        text={
+          rows && box.width < 110
+            ? name
+            : `${name}${rows ? '\n' : ' · '}${when}`
+        }
+        rows={rows}
+        width={box.width}
+        height={box.height}
+      />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  away: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderRadius: RADIUS.block,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+  },
+});

@@ -1,0 +1,25 @@
+import type { Day } from '@barbershop/rules/records';
+import { useBook } from '@/src/hooks/useBook';
+import { useToday } from '@/src/hooks/useNow';
+import { useCoverage, type Coverage } from '@/src/hooks/useServerRead';
+import { planDay, type DayPlan } from '@/src/lib/agenda/plan';
+import { reachOf } from '@/src/lib/agenda/window';
+import { useAgenda } from '@/src/store/useAgenda';
+import { useDaySource } from './useDaySource';
+
+interface AgendaDay {
+  today: Day;
+  plan: DayPlan;
+  coverage: Coverage;
+}
+
+export function useAgendaDay(): AgendaDay {
+  const today = useToday();
+  const day = useAgenda((state) => state.day) ?? today;
+  const focusId = useAgenda((state) => state.focusId);
+  const zone = useBook((book) => book.shop.timeZone);
+  const reach = reachOf(day, zone);
+  const source = useDaySource(reach, focusId);
+  const coverage = useCoverage(reach);
+  return { today, plan: planDay(source, day), coverage };
+}
