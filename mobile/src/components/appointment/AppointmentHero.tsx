@@ -1,5 +1,6 @@
 import { minutesLong } from '@barbershop/rules/appointments';
 import type { Appointment } from '@barbershop/rules/records';
+import { followingVisits } from '@barbershop/rules/series';
 import { isAwaited, showsConflict } from '@barbershop/rules/status';
 import { MINUTE, daysBetween, spanOf } from '@barbershop/rules/time';
 import type { ReactElement } from 'react';
@@ -16,7 +17,6 @@ import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
 import type { Format } from '@/src/lib/format';
 import { barberName, serviceNames } from '@/src/lib/lookups';
-import { visitsFrom } from '@/src/lib/series-visits';
 import { HeroFact } from './HeroFact';
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
@@ -42,7 +42,7 @@ export function AppointmentHero({
   const book = useBook((whole) => whole);
   const { start, end } = spanOf(booking);
   const late = isAwaited(booking.status) && now > start && now < end;
-  const later = visitsFrom(book, booking).length - 1;
+  const later = followingVisits(book.appointments.values(), booking).length;
   const times = format.times(booking);
   return (
     <View style={[styles.card, { backgroundColor: colors.hero }]}>

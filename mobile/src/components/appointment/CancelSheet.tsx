@@ -1,4 +1,5 @@
 import type { Appointment } from '@barbershop/rules/records';
+import { followingVisits } from '@barbershop/rules/series';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
@@ -11,7 +12,6 @@ import { useNow } from '@/src/hooks/useNow';
 import { t } from '@/src/i18n';
 import { clientName } from '@/src/lib/lookups';
 import { canText } from '@/src/lib/owed-texts';
-import { visitsFrom } from '@/src/lib/series-visits';
 import { cancellation, saveOrExplain } from '@/src/services/appointments';
 import { offerText } from '@/src/services/texts';
 
@@ -25,7 +25,10 @@ export function CancelSheet({ booking, onClose }: Props): ReactElement {
   const format = useFormat();
   const now = useNow();
   const [following, setFollowing] = useState(false);
-  const series = visitsFrom(book, booking);
+  const series = [
+    booking,
+    ...followingVisits(book.appointments.values(), booking),
+  ];
   const visits = following ? series : [booking];
   const worthTexting =
     canText(book, 'cancellation', { ...booking, status: 'cancelled' }) &&
