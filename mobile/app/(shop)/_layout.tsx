@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { ResumeBooking } from '@/src/components/booking/ResumeBooking';
 import { STACK } from '@/src/components/shell/stack';
 import { TextHost } from '@/src/components/texts/TextHost';
 import { useServicesAfterCreate } from '@/src/hooks/shop/useServicesAfterCreate';
@@ -12,6 +13,7 @@ export default function ShopLayout() {
     <>
       <Stack {...STACK} />
       <TextHost />
+      <ResumeBooking />
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { BookAgainScreen as default } from '@/src/screens/BookAgainScreen';

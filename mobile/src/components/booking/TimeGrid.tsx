@@ -1,0 +1,61 @@
+import type { FreeTime } from '@barbershop/rules/free-times';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Chip } from '@/src/components/common/Chip';
+import { Row } from '@/src/components/common/Row';
+import { useBook } from '@/src/hooks/useBook';
+import { useFormat } from '@/src/hooks/useFormat';
+import { t } from '@/src/i18n';
+import { barberName } from '@/src/lib/lookups';
+import type { Destination } from '@/src/lib/moves';
+
+export interface TimeGridProps {
+  times: FreeTime[];
+  showBarber?: boolean;
+  /** Makes the times radio buttons, with this start ticked. */
+  chosen?: number;
+  onPick: (time: Destination) => void;
+}
+
+export function TimeGrid({
+  times,
+  showBarber,
+  chosen,
+  onPick,
+}: TimeGridProps): ReactElement {
+  const format = useFormat();
+  const members = useBook((book) => book.members);
+  const roomy = useWindowDimensions().fontScale > 1.15;
+  return (
+    <Row wrap gap={0} style={styles.grid}>
+      {times.map(({ memberId, start }) => {
+        const when = `${format.date(start)}, ${format.time(start)}`;
+        const barber = showBarber
+          ? barberName({ members }, memberId)
+          : undefined;
+        return (
+          <Chip
+            key={start}
+            label={format.time(start)}
+            detail={barber}
+            aria-label={
+              barber ? t('booking.withBarber', { when, barber }) : when
+            }
+            {...(chosen !== undefined && {
+              role: 'radio',
+              selected: start === chosen,
+            })}
+            onPress={() => onPick({ memberId, start })}
+            style={[styles.chip, roomy && styles.roomy]}
+          />
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch', columnGap: '1.6%', rowGap: 6 },
+  chip: { width: '23.7%', paddingHorizontal: 0 },
+  roomy: { width: '49%' },
+});

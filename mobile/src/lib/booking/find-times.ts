@@ -1,0 +1,93 @@
+/** Find a time: free starts by day, across barbers. */
+import { freeTimes, type FreeTime } from '@barbershop/rules/free-times';
+import { LIMITS } from '@barbershop/rules/limits';
+import type { Day, Member } from '@barbershop/rules/records';
+import {
+  DAY,
+  addDays,
+  daySpan,
+  instantFrom,
+  type Span,
+} from '@barbershop/rules/time';
+import { diaryOf, type Book } from '@barbershop/sync/book';
+import { popularServices } from './suggestions';
+
+export const DAY_PARTS = ['any', 'morning', 'afternoon', 'evening'] as const;
+export type DayPart = (typeof DAY_PARTS)[number];
+
+export interface TimeSearch {
+  /** Where several are free at once, the earlier in this list gets the booking. */
+  barbers: Member[];
+  minutes: number;
+  part: DayPart;
+  notBefore: number;
+  exceptId?: string;
+}
+
+export interface FreeDay {
+  day: Day;
+  /** In time order, each start once. */
+  times: FreeTime[];
+}
+
+function partOf(day: Day, part: DayPart, zone: string): Span {
+  const { start, end } = daySpan(day, zone);
+  const noon = instantFrom(day, '12:00', zone);
+  const five = instantFrom(day, '17:00', zone);
+  return {
+    any: { start, end },
+    morning: { start, end: noon },
+    afternoon: { start: noon, end: five },
+    evening: { start: five, end },
+  }[part];
+}
+
+export function timesOn(book: Book, day: Day, search: TimeSearch): FreeTime[] {
+  const { start, end } = partOf(day, search.part, book.shop.timeZone);
+  const range = { start: Math.max(start, search.notBefore), end };
+  if (range.start >= end) return [];
+  // A gap is worth keeping if the shop's most booked service fits in it.
+  const usableMinutes = popularServices(book)[0]?.durationMin;
+  const around = { start: start - DAY, end: end + DAY };
+  const byStart = new Map<number, FreeTime>();
+  for (const barber of search.barbers) {
+    const diary = diaryOf(book, barber, around);
+    for (const time of freeTimes(diary, { ...search, range, usableMinutes })) {
+      const rival = byStart.get(time.start);
+      if (!rival || (time.tidy && !rival.tidy)) byStart.set(time.start, time);
+    }
+  }
+  return [...byStart.values()].sort((a, b) => a.start - b.start);
+}
+
+/** The first `count` days with room. Days beyond them cost nothing. */
+export function freeDays(
+  book: Book,
+  from: Day,
+  search: TimeSearch,
+  count: number,
+): FreeDay[] {
+  const days: FreeDay[] = [];
+  for (let n = 0; n < LIMITS.searchWeeks * 7 && days.length < count; n++) {
+    const day = addDays(from, n);
+    const times = timesOn(book, day, search);
+    if (times.length) days.push({ day, times });
+  }
+  return days;
+}
+
+function spread(times: FreeTime[], count: number): FreeTime[] {
+  const step = Math.max(1, times.length / count);
+  const picks = Array.from({ length: count }, (_, n) => Math.floor(n * step));
+  return picks.flatMap((index) => times[index] ?? []);
+}
+
+/** A few to read out, from across the day: those that leave no unusable gap first. */
+export function shortlist(times: FreeTime[], count: number): FreeTime[] {
+  const tidy = spread(
+    times.filter((time) => time.tidy),
+    count,
+  );
+  const others = times.filter((time) => !time.tidy);
+  return [...tidy, ...spread(others, count - tidy.length)];
+}
