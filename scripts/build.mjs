@@ -30,9 +30,9 @@ const sourcesOf = (workspace) =>
     .sort()
     .flatMap((name) => filesIn(join(workspace, name)));
 
-async function whenStale(name, workspaces, outputs, build) {
+function whenStale(name, workspaces, outputs, build) {
   const hash = createHash('sha256');
-  const shared = ['package.json', 'package-lock.json', 'scripts/build.mjs'];
+  const shared = ['package.json', 'package-lock.json', ...filesIn('scripts')];
   for (const file of [...shared, ...workspaces.flatMap(sourcesOf)]) {
     hash.update(file).update(readFileSync(file));
   }
@@ -41,31 +41,11 @@ async function whenStale(name, workspaces, outputs, build) {
   const built = [stamp, ...outputs].every((path) => existsSync(path));
   if (built && readFileSync(stamp, 'utf8') === digest) return;
   console.error(`Building the ${name}…`);
-  await build();
+  build();
   writeFileSync(stamp, digest);
 }
 
-async function buildServer() {
-  const { build } = await import('esbuild');
-  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
-  await build({
-    entryPoints: ['server/src/cli.ts'],
-    outfile: 'dist/barbershop.mjs',
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    // The package's only dependencies are the two with native code.
-    external: [...Object.keys(dependencies), 'pg-native'],
-    banner: {
-      js: [
-        '#!/usr/bin/env node',
-        "import { createRequire as requireFor } from 'node:module';",
-        'const require = requireFor(import.meta.url);',
-      ].join('\n'),
-    },
-  });
-}
+const buildServer = () => run('node scripts/bundle.mjs dist/barbershop.mjs');
 
 function buildWeb() {
   for (const folder of ['mobile/dist/web', 'dist/web']) {
@@ -84,13 +64,8 @@ function buildWeb() {
 process.chdir(ROOT);
 install();
 mkdirSync('dist', { recursive: true });
-await whenStale(
-  'server',
-  ['rules', 'server'],
-  ['dist/barbershop.mjs'],
-  buildServer,
-);
-await whenStale(
+whenStale('server', ['rules', 'server'], ['dist/barbershop.mjs'], buildServer);
+whenStale(
   'web-app',
   ['rules', 'sync', 'mobile'],
   ['dist/web', 'mobile/dist/web'],

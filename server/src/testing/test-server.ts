@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { StoreLocation } from '../db/store';
 import { scanReminders } from '../reminders/scan';
 import { startServer, type RunningServer } from '../start';
+import { UNLIMITED } from './executable';
 import { Host } from './host';
 import { wallTime } from './test-cuts';
 
@@ -65,8 +66,7 @@ export class TestServer extends Host {
       startServer({
         settings: {
           PORT: port,
-          AUTH_ATTEMPTS_PER_MINUTE: '1000000',
-          REQUESTS_PER_MINUTE: '1000000000',
+          ...UNLIMITED,
           ...settings,
         },
         now: clock.now,
