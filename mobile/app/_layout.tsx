@@ -1,3 +1,4 @@
+import '@/src/i18n';
 import '@/src/lib/zod-config';
 import { Providers } from '@/src/components/shell/Providers';
 import { RootStack } from '@/src/components/shell/RootStack';
