@@ -4,6 +4,7 @@ import { cpSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { addServiceWorker } from './service-worker.mjs';
 
 const FLAGS = {
   web: ['--platform', 'web'],
@@ -36,6 +37,7 @@ const { status } = spawnSync(
 );
 
 if (status === 0) {
+  if (target === 'web') await addServiceWorker(staging);
   rmSync(join(destination, '_expo'), { recursive: true, force: true });
   cpSync(staging, destination, { recursive: true });
 }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { ResumeBooking } from '@/src/components/booking/ResumeBooking';
+import { ShopAlerts } from '@/src/components/offline/ShopAlerts';
 import { STACK } from '@/src/components/shell/stack';
 import { TextHost } from '@/src/components/texts/TextHost';
 import { useServicesAfterCreate } from '@/src/hooks/shop/useServicesAfterCreate';
@@ -14,6 +15,7 @@ export default function ShopLayout() {
       <Stack {...STACK} />
       <TextHost />
       <ResumeBooking />
+      <ShopAlerts />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router';
+import { OfflineBanner } from '@/src/components/banners/OfflineBanner';
 import { sceneLayout } from '@/src/components/shell/Scene';
 import { TabBar } from '@/src/components/shell/TabBar';
 
@@ -7,7 +8,11 @@ export default function TabsLayout() {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={sceneLayout}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <OfflineBanner>
+          <TabBar {...props} />
+        </OfflineBanner>
+      )}
     >
       <Tabs.Screen name="agenda" />
     </Tabs>
