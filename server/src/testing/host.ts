@@ -5,11 +5,10 @@ export const PASSWORD = 'correct horse';
 
 /** Someone signed in, who refreshes their token as the app does. */
 export class User extends ApiClient {
-  readonly password = PASSWORD;
-
   constructor(
     url: string,
     readonly email: string,
+    readonly password: string,
     public tokens: Tokens,
   ) {
     super(url);
@@ -44,6 +43,7 @@ export class Host extends ApiClient {
     return new User(
       this.url,
       email,
+      password,
       await this.post(path, { email, password }),
     );
   }
