@@ -61,6 +61,13 @@ export async function dropCaches(
   await removeKeys(storage, keys);
 }
 
+/** What a lean cache is chosen by. */
+export interface Needs {
+  now(): number;
+  /** The clients that pending changes cannot be drawn without. */
+  clientIds(): string[];
+}
+
 export class Cache {
   private level: Level = 'whole';
   private readonly sizes = new Map<string, number>();
@@ -71,7 +78,7 @@ export class Cache {
   constructor(
     private readonly storage: Storage,
     memberId: string,
-    private readonly now: () => number,
+    private readonly needs: Needs,
   ) {
     this.prefix = cachePrefix(memberId);
     this.positionKey = `${this.prefix}position`;
@@ -108,6 +115,15 @@ export class Cache {
     });
   }
 
+  /** A lean cache may lack the clients that a new change names. */
+  async keepNeededClients(snapshot: Snapshot): Promise<void> {
+    if (this.level !== 'lean') return;
+    const clients = this.needs
+      .clientIds()
+      .flatMap((id) => snapshot.tables.clients.get(id) ?? []);
+    await this.save(snapshot, [{ changes: { clients }, removed: {} }]);
+  }
+
   /** Frees storage for the outbox. False when there is nothing left to free. */
   giveWay(snapshot: Snapshot): Promise<boolean> {
     return this.writes.run(() => this.shrink(snapshot));
@@ -137,7 +153,10 @@ export class Cache {
             ...position,
             cursor: null,
             allClients: false,
-            coveredFrom: Math.max(position.coveredFrom, this.now() - 2 * DAY),
+            coveredFrom: Math.max(
+              position.coveredFrom,
+              this.needs.now() - 2 * DAY,
+            ),
           };
     for (const [shard, rows] of this.shardsToWrite(tables, kept, deltas)) {
       const value = JSON.stringify([rows.length, packRows(rows)]);
@@ -176,7 +195,8 @@ export class Cache {
       : new Set(
           [...tables.appointments.values()]
             .filter((row) => isCurrent(row, from))
-            .map((row) => row.clientId),
+            .map((row) => row.clientId)
+            .concat(this.needs.clientIds()),
         );
 
     for (const table of touched) {

@@ -49,6 +49,11 @@ export function fieldsOf(change: Change): object {
   return 'undo' in change ? { undo: true, from: change.undo } : {};
 }
 
+export function clientIn(change: Change): string | null | undefined {
+  const fields: { clientId?: string | null } = fieldsOf(change);
+  return change.table === 'clients' ? change.id : fields.clientId;
+}
+
 export const toOp = ({ opId, at, change }: Stamped): Op => ({
   id: opId,
   table: change.table,

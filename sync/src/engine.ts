@@ -10,7 +10,7 @@ import { DAY } from '@barbershop/rules/time';
 import { BATCH_SIZE, nextBatch, type Batch } from './batch';
 import { Draft, NO_ROWS, withDeltas, type Book } from './book';
 import { Cache, type Snapshot } from './cache';
-import type { Change } from './change';
+import { clientIn, type Change } from './change';
 import { StorageFull, Unreachable } from './errors';
 import { Outbox, type NotSaved } from './outbox';
 import { checkAndStamp, overlay } from './overlay';
@@ -78,7 +78,11 @@ export class Engine {
     private readonly listener: Listener,
   ) {
     this.outbox = new Outbox(ports.storage, memberId);
-    this.cache = new Cache(ports.storage, memberId, () => this.now());
+    this.cache = new Cache(ports.storage, memberId, {
+      now: () => this.now(),
+      clientIds: () =>
+        this.outbox.pending.flatMap(({ change }) => clientIn(change) ?? []),
+    });
     this.verdicts = new Verdicts(ports.clock);
     this.pacer = new Pacer(ports.clock, {
       hasWork: () =>
@@ -134,6 +138,7 @@ export class Engine {
           : Promise.resolve(null);
       this.publish(this.state.online);
       this.pacer.wake();
+      await this.cache.keepNeededClients(this.known);
       return { verdict };
     });
   }
