@@ -24,7 +24,7 @@ import { afterAll, expect, onTestFinished } from 'vitest';
 import { launchBrowser } from './browser';
 import { Phone, type PhoneOptions } from './phone';
 
-const WEB_DIR = resolve(
+export const WEB_DIR = resolve(
   process.env.WEB_DIR ?? join(import.meta.dirname, '../../mobile/dist/web'),
 );
 const FAILURES = process.env.E2E_SHOTS ?? join(tmpdir(), 'barbershop-e2e');
@@ -33,6 +33,8 @@ export interface WorldOptions {
   /** Where the server's clock starts: a New York wall time, or epoch ms. */
   now?: string | number;
   settings?: Settings;
+  /** Another web export than the usual one. */
+  webDir?: string;
 }
 
 export interface World {
@@ -48,12 +50,13 @@ afterAll(async () => (await browser)?.close());
 export async function emptyWorld({
   now = TEST_START,
   settings,
+  webDir = WEB_DIR,
 }: WorldOptions = {}): Promise<World> {
   const folder = mkdtempSync(join(tmpdir(), 'barbershop-'));
   const server = await TestServer.start({
     clock: new TestClock(typeof now === 'string' ? wallTime(now) : now, true),
     location: { file: join(folder, 'barbershop.db') },
-    webDir: WEB_DIR,
+    webDir,
     settings,
   });
   const phones: Phone[] = [];

@@ -60,9 +60,14 @@ async function createChannel(): Promise<void> {
   });
 }
 
-function permissionOf(status: NotificationPermissionsStatus): Permission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'unasked' : 'denied';
+/** Android can hold the permission with notifications off; no prompt mends that. */
+function permissionOf({
+  status,
+  granted,
+  canAskAgain,
+}: NotificationPermissionsStatus): Permission {
+  if (status === 'granted') return 'granted';
+  return canAskAgain && !granted ? 'unasked' : 'denied';
 }
 
 const post = (
