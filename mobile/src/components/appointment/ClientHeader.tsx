@@ -35,7 +35,7 @@ export function ClientHeader({ clientId }: { clientId: string }): ReactElement {
   return (
     <Row>
       <Tap
-        aria-label={t('appointment.openClient', { name })}
+        accessibilityHint={t('appointment.openClient')}
         onPress={() => router.push(`/client/${clientId}`)}
         style={styles.client}
       >

@@ -19,13 +19,9 @@ export function StepTile({
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const Icon = STEP_ICONS[step];
-  const label = t(`appointment.steps.${step}`);
   const ink = notYet ? 'soft' : step === 'cancel' ? 'danger' : 'ink';
   return (
-    <Tap
-      aria-label={label}
-      accessibilityHint={notYet}
-      onPress={onPress}
+    <View
       style={[
         styles.tile,
         {
@@ -35,18 +31,18 @@ export function StepTile({
         },
       ]}
     >
-      <Icon size={20} color={colors[ink]} />
-      <View>
+      <Tap accessibilityHint={notYet} onPress={onPress} style={styles.target}>
+        <Icon size={20} color={colors[ink]} />
         <Text variant="smallStrong" color={ink} center>
-          {label}
+          {t(`appointment.steps.${step}`)}
         </Text>
-        {!!notYet && (
-          <Text variant="small" color="soft" center>
-            {notYet}
-          </Text>
-        )}
-      </View>
-    </Tap>
+      </Tap>
+      {!!notYet && (
+        <Text variant="small" color="soft" center style={styles.reason}>
+          {notYet}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -55,12 +51,20 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '30%',
     alignSelf: 'stretch',
+    minHeight: 66,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+  },
+  target: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
-    minHeight: 64,
     padding: SPACE.xs,
-    borderWidth: 1,
-    borderRadius: RADIUS.field,
+  },
+  reason: {
+    marginTop: -SPACE.xs,
+    paddingBottom: SPACE.xs,
+    pointerEvents: 'none',
   },
 });

@@ -37,20 +37,27 @@ export async function seeOff(
   { table, id, name }: Leaver,
   open: Appointment[],
 ): Promise<void> {
-  const words = `absences.leaving.${table}` as const;
   const choices: Choice<'cancel' | 'keep'>[] = open.length
     ? [
         {
           value: 'cancel',
-          label: t(`${words}.cancelAnd`, { count: open.length }),
+          label: t(`absences.leaving.${table}.cancelAnd`, {
+            count: open.length,
+          }),
           kind: 'danger',
         },
-        { value: 'keep', label: t(`${words}.keepAnd`) },
+        { value: 'keep', label: t(`absences.leaving.${table}.keepAnd`) },
       ]
-    : [{ value: 'keep', label: t(`${words}.confirm`), kind: 'danger' }];
+    : [
+        {
+          value: 'keep',
+          label: t(`absences.leaving.${table}.confirm`),
+          kind: 'danger',
+        },
+      ];
   const answer = await choose({
-    title: t(`${words}.title`, { name }),
-    message: t(`${words}.message`),
+    title: t(`absences.leaving.${table}.title`, { name }),
+    message: t(`absences.leaving.${table}.message`),
     cancelLabel: t('absences.affected.keepThem'),
     choices,
   });
@@ -61,7 +68,7 @@ export async function seeOff(
     { table, id, remove: true },
   ]);
   if (!saved) return;
-  toast(t(`${words}.done`, { name }));
+  toast(t(`absences.leaving.${table}.done`, { name }));
   if (table === 'members') router.dismissTo('/team');
   else router.dismissAll();
 }

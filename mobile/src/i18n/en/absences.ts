@@ -63,7 +63,7 @@ export const absences = {
     emptyMessage: 'Every upcoming booking can go ahead.',
     detail: '{{services}} with {{barber}}',
     sameTime: 'Same time',
-    giveTo: 'Give to {{barber}}',
+    giveTo: 'Give to {{barber}}, same time',
     moveTo: 'Move to {{when}}',
     withBarber: '{{when}} with {{barber}}',
     otherTime: 'Other time',

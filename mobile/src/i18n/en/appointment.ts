@@ -12,7 +12,7 @@ export const appointment = {
   moreVisits_other: '{{count}} more visits',
   lastVisit: 'Last visit',
   pending: 'Not synced yet',
-  openClient: 'Open {{name}}',
+  openClient: 'Opens the client',
   call: 'Call',
   callFailed: 'This device cannot make calls',
   firstVisit: 'First visit',
