@@ -20,7 +20,7 @@ li { margin-block: 0.5rem; }
 <ol>
 <li><a href="/app">Open Barbershop</a> and sign in. The same screen resets a forgotten password.</li>
 <li>Open <b>More</b>, then <b>Delete my data</b>.</li>
-<li>An owner types the shop's name to delete the shop. To delete the account as well, sign in once more and choose <b>Delete my account</b>.</li>
+<li>An owner types the shop's name, and turns on <b>Delete my sign-in too</b> to delete the account along with the shop. Without a shop, choose <b>Delete my account</b> on the first screen.</li>
 </ol>
 <h2>What is deleted</h2>
 <ul>
