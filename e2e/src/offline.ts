@@ -12,6 +12,7 @@ export async function installed({ page }: Phone): Promise<void> {
 }
 
 export async function goOffline(phone: Phone): Promise<void> {
+  await phone.role('tab', 'Agenda').waitFor();
   await phone.setOffline(true);
   await phone.see(/^Offline – /);
 }

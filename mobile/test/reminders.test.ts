@@ -57,7 +57,10 @@ test('a fired payload makes the app sync, and an opened one leads to its text', 
   const stop = notifier.onOpen(openReminder);
   notifier.open(payload);
   stop();
-  expect(router.push).toHaveBeenCalledWith('/appointment/ten?text=reminder');
+  expect(router.push).toHaveBeenCalledWith({
+    pathname: '/(shop)/appointment/[id]',
+    params: { id: 'ten', text: 'reminder' },
+  });
 });
 
 test('only the barber’s own live bookings are announced, and all barbers’ are due', async () => {

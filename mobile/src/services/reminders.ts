@@ -4,6 +4,7 @@ import type { DeviceState } from '@barbershop/sync/device';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { t } from '@/src/i18n';
+import { appointmentHref } from '@/src/lib/appointment-href';
 import { toast } from '@/src/lib/toast';
 import { device } from '@/src/services/device';
 import { Announcer } from '@/src/services/push/announcer';
@@ -16,9 +17,7 @@ import { markReminded, useReminders } from '@/src/store/useReminders';
 /** The booking may have changed since the alert was written, so sync too. */
 export function openReminder({ appointmentId }: PushPayload): void {
   device.engine?.pacer.wake();
-  router.push(
-    `/appointment/${encodeURIComponent(appointmentId)}?text=reminder`,
-  );
+  router.push(appointmentHref(appointmentId, { text: 'reminder' }));
 }
 
 const announcer = new Announcer(notifier, (alert) =>

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     gap: 6,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.md,
     paddingVertical: 6,
   },
   fills: { flexGrow: 1 },

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
   main: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   wide: { flexShrink: 1, gap: SPACE.sm, paddingHorizontal: SPACE.md },
-  tight: { justifyContent: 'center', gap: 6, paddingHorizontal: 10 },
+  tight: { justifyContent: 'center', gap: 6, paddingHorizontal: SPACE.sm },
   beforeAside: { paddingRight: 0 },
   count: {
     minWidth: 20,

@@ -14,6 +14,7 @@ import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
+import { appointmentHref } from '@/src/lib/appointment-href';
 import { clientName, serviceNames } from '@/src/lib/lookups';
 
 interface Props {
@@ -69,7 +70,7 @@ export function ConflictCard({ booking, onAllFixed }: Props): ReactElement {
           small
           kind="ghost"
           label={t('offline.conflicts.details')}
-          onPress={() => router.push(`/appointment/${booking.id}`)}
+          onPress={() => router.push(appointmentHref(booking.id))}
           style={styles.half}
         />
       </Row>

@@ -10,6 +10,7 @@ import { Row } from '@/src/components/common/Row';
 import { Text } from '@/src/components/common/Text';
 import { useBook } from '@/src/hooks/useBook';
 import { t } from '@/src/i18n';
+import { appointmentHref } from '@/src/lib/appointment-href';
 import { changeWords, whenIn } from '@/src/lib/change-words';
 import { toastError } from '@/src/lib/toast';
 import { device } from '@/src/services/device';
@@ -43,7 +44,7 @@ export function NotSavedCard({ loss }: { loss: NotSaved }): ReactElement {
             small
             kind="secondary"
             label={t('offline.notSaved.open')}
-            onPress={() => router.push(`/appointment/${booking.id}`)}
+            onPress={() => router.push(appointmentHref(booking.id))}
             style={styles.half}
           />
         )}

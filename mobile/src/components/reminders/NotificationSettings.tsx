@@ -40,10 +40,7 @@ export function NotificationSettings({
         />
         <View style={styles.words}>
           <Text variant="item">{t(`reminders.state.${permission}`)}</Text>
-          <Text color="soft">
-            {t(`reminders.hint.${permission}`)}
-            {permission !== 'denied' && ` ${t(limit)}`}
-          </Text>
+          <Text color="soft">{t(`reminders.hint.${permission}`)}</Text>
         </View>
       </Row>
       {permission === 'unasked' && (
@@ -80,6 +77,11 @@ export function NotificationSettings({
           label={t('reminders.exactAlarms')}
           onPress={openAlarmSettings}
         />
+      )}
+      {permission !== 'denied' && (
+        <Text variant="small" color="soft">
+          {t(limit)}
+        </Text>
       )}
     </Card>
   );

@@ -12,6 +12,7 @@ import { SPACE } from '@/src/constants/theme';
 import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { t } from '@/src/i18n';
+import { appointmentHref } from '@/src/lib/appointment-href';
 import { barberName, clientName, serviceNames } from '@/src/lib/lookups';
 import { sendText } from '@/src/services/texts';
 import { markReminded } from '@/src/store/useReminders';
@@ -32,7 +33,7 @@ export function ReminderRow({
   return (
     <Row gap={0} style={styles.row}>
       <Tap
-        onPress={() => router.push(`/appointment/${id}`)}
+        onPress={() => router.push(appointmentHref(id))}
         style={styles.words}
       >
         <Text variant="item" numberOfLines={2}>

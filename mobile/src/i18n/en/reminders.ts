@@ -5,7 +5,7 @@ export const reminders = {
   send: 'Remind',
   sendTo: 'Remind {{client}}',
   skip: 'No reminder needed for {{client}}',
-  skipAll: 'No reminders needed',
+  skipAll: 'Skip all',
   skipAllTitle_one: 'Skip this reminder?',
   skipAllTitle_other: 'Skip all {{count}} reminders?',
   skipAllMessage:
@@ -22,14 +22,14 @@ export const reminders = {
   openSettings: 'Open settings',
   state: {
     granted: 'Notifications are on',
-    unasked: 'Get a nudge before each booking',
+    unasked: 'Never miss a reminder',
     denied: 'Notifications are off',
   },
   hint: {
     granted:
-      'You hear when to remind a client, and 15 minutes before they are due.',
+      'One when it is time to remind a client, and one 15 minutes before they are due.',
     unasked:
-      'Hear when to remind a client, and 15 minutes before they are due.',
+      'Get a notification when it is time to remind a client, and 15 minutes before they are due.',
     denied: 'Until you allow them, reminders show only inside the app.',
   },
   closedPhone:
