@@ -18,7 +18,7 @@ function BookAgainForm({ route }: FormProps): ReactElement {
   const form = useBookingForm(route);
   const visit = form.book.appointments.get(route.params.id ?? '');
   return (
-    <FormScreen route={route} form={form}>
+    <FormScreen form={form}>
       <ClientSection form={form} />
       {visit && <NextVisit form={form} after={visit} />}
       <SlotTaken form={form} />

@@ -20,7 +20,7 @@ function BookForm({ route }: FormProps): ReactElement {
   const form = useBookingForm(route);
   const edited = form.book.appointments.get(route.params.edit ?? '');
   return (
-    <FormScreen route={route} form={form}>
+    <FormScreen form={form}>
       {edited && isFinal(edited.status) ? (
         <Banner wrap text={t('booking.notesFinal')} />
       ) : (

@@ -5,7 +5,7 @@ import {
 } from '@/src/components/booking/behindGate';
 import { CurrentBooking } from '@/src/components/booking/CurrentBooking';
 import { FormScreen } from '@/src/components/booking/FormScreen';
-import { FreeThatDay } from '@/src/components/booking/FreeThatDay';
+import { FreeSoon } from '@/src/components/booking/FreeSoon';
 import { SeriesDates } from '@/src/components/booking/SeriesDates';
 import { SlotTaken } from '@/src/components/booking/SlotTaken';
 import { WhenSection } from '@/src/components/booking/WhenSection';
@@ -14,11 +14,11 @@ import { useBookingForm } from '@/src/hooks/booking/useBookingForm';
 function RescheduleForm({ route }: FormProps): ReactElement {
   const form = useBookingForm(route);
   return (
-    <FormScreen route={route} form={form}>
+    <FormScreen form={form}>
       <CurrentBooking form={form} />
       <WhenSection form={form} />
       <SlotTaken form={form} />
-      <FreeThatDay form={form} />
+      <FreeSoon form={form} />
       <SeriesDates form={form} />
     </FormScreen>
   );

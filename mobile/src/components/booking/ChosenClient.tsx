@@ -17,6 +17,7 @@ import { SPACE } from '@/src/constants/theme';
 import type { BookingForm } from '@/src/hooks/booking/useBookingForm';
 import { useNow } from '@/src/hooks/useNow';
 import { t } from '@/src/i18n';
+import { subjectId } from '@/src/lib/booking/opening';
 import { bookedElsewhere } from '@/src/lib/booking/plan';
 import { formatFor } from '@/src/lib/format';
 import { barberName, visitsByClient } from '@/src/lib/lookups';
@@ -28,7 +29,7 @@ interface Props {
 }
 
 export function ChosenClient({ form, client, onChange }: Props): ReactElement {
-  const { book, plan, values } = form;
+  const { book, plan, route } = form;
   const format = formatFor(book.shop);
   const now = iso(useNow());
   const { completed, noShow } = client.figures;
@@ -37,7 +38,9 @@ export function ChosenClient({ form, client, onChange }: Props): ReactElement {
     .get(client.id)
     ?.find(
       (visit) =>
-        visit.id !== values.id && visit.start > now && isAwaited(visit.status),
+        visit.id !== subjectId(route) &&
+        visit.start > now &&
+        isAwaited(visit.status),
     );
   const facts = [
     client.phone

@@ -10,19 +10,22 @@ import { formatFor } from '@/src/lib/format';
 
 interface Props {
   client: Client;
+  /** A last visit before this needs its year. */
+  since: number;
   onChoose: (client: Client) => void;
 }
 
-export function ClientChoice({ client, onChoose }: Props): ReactElement {
+export function ClientChoice({ client, since, onChoose }: Props): ReactElement {
   const shop = useBook((book) => book.shop);
   const { lastVisit } = client.figures;
+  const longAgo = Date.parse(lastVisit ?? '') < since;
   const facts = [
     client.phone
       ? formatPhone(client.phone, shop.country)
       : t('booking.client.noPhone'),
     lastVisit &&
       t('booking.client.lastVisit', {
-        date: formatFor(shop).date(lastVisit, 'd MMM'),
+        date: formatFor(shop).date(lastVisit, longAgo ? 'MMM yyyy' : 'd MMM'),
       }),
   ];
   return (

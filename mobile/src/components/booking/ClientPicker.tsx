@@ -1,4 +1,5 @@
 import type { Client } from '@barbershop/rules/records';
+import { DAY } from '@barbershop/rules/time';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/src/components/common/Button';
@@ -41,6 +42,7 @@ export function ClientPicker({
   const [likely] = useState(() =>
     likelyClients(currentBook(), slot, now(), ROWS + 1),
   );
+  const [since] = useState(() => now() - 300 * DAY);
   const typed = query.trim();
   const found = typed
     ? searchClients(clients, typed)
@@ -68,7 +70,12 @@ export function ClientPicker({
       <Card flush>
         {shown.map((client, place) => (
           // By place, so that a keystroke rewrites rows and mounts none.
-          <ClientChoice key={place} client={client} onChoose={onChoose} />
+          <ClientChoice
+            key={place}
+            client={client}
+            since={since}
+            onChoose={onChoose}
+          />
         ))}
         <ListRow
           icon={UserPlus}

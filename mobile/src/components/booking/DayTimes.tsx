@@ -1,49 +1,54 @@
 import { formatDay } from '@barbershop/rules/dates';
-import type { FreeTime } from '@barbershop/rules/free-times';
 import type { Day } from '@barbershop/rules/records';
+import { addDays } from '@barbershop/rules/time';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/src/components/common/Row';
 import { Tap } from '@/src/components/common/Tap';
 import { Text } from '@/src/components/common/Text';
 import { SPACE, TARGET } from '@/src/constants/theme';
+import { useTimeColumns } from '@/src/hooks/booking/useTimeColumns';
+import { useToday } from '@/src/hooks/useNow';
 import { t } from '@/src/i18n';
 import { shortlist } from '@/src/lib/booking/find-times';
 import { TimeGrid, type TimeGridProps } from './TimeGrid';
 
 interface Props extends TimeGridProps {
-  title: string;
   day: Day;
-  /** How many to show before "All". */
-  few: number;
+  /** How many rows to fill before "All". */
+  rows: number;
+}
+
+function nameOf(day: Day, today: Day): string {
+  const date = formatDay(day);
+  if (day === today) return t('booking.find.today', { date });
+  return day === addDays(today, 1)
+    ? t('booking.find.tomorrow', { date })
+    : date;
 }
 
 /** A day's best few free times, and on request all of them. */
-export function DayTimes({
-  title,
-  day,
-  times,
-  few,
-  ...grid
-}: Props): ReactElement {
-  const [all, setAll] = useState(false);
+export function DayTimes({ day, times, rows, ...grid }: Props): ReactElement {
+  const today = useToday();
+  const few = rows * useTimeColumns();
+  const [asked, setAsked] = useState(false);
   const count = times.length;
-  const [best, rest]: [FreeTime[], FreeTime[]] = all
-    ? [times.filter(({ tidy }) => tidy), times.filter(({ tidy }) => !tidy)]
-    : [shortlist(times, few), []];
+  const all = asked || (rows > 1 && count <= few);
+  const best = all ? times.filter(({ tidy }) => tidy) : shortlist(times, few);
+  const rest = all ? times.filter(({ tidy }) => !tidy) : [];
   return (
     <View>
       <Row spread style={styles.head}>
         <Text role="heading" aria-level={2} variant="item" style={styles.title}>
-          {title}
+          {nameOf(day, today)}
         </Text>
-        {!all && count > few && (
+        {!all && count > best.length && (
           <Tap
             aria-label={t('booking.find.allOn', {
               count,
               date: formatDay(day),
             })}
-            onPress={() => setAll(true)}
+            onPress={() => setAsked(true)}
             style={styles.all}
           >
             <Text variant="strong" color="soft" style={styles.link}>

@@ -1,7 +1,5 @@
 import { formatDay } from '@barbershop/rules/dates';
 import { LIMITS } from '@barbershop/rules/limits';
-import type { Day } from '@barbershop/rules/records';
-import { addDays } from '@barbershop/rules/time';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -26,14 +24,6 @@ interface Props {
   form: BookingForm;
   onPick: (time: Destination) => void;
   onClose: () => void;
-}
-
-function nameOf(day: Day, today: Day): string {
-  const date = formatDay(day);
-  if (day === today) return t('booking.find.today', { date });
-  return day === addDays(today, 1)
-    ? t('booking.find.tomorrow', { date })
-    : date;
 }
 
 export function FindTimeSheet({ form, onPick, onClose }: Props): ReactElement {
@@ -89,10 +79,9 @@ export function FindTimeSheet({ form, onPick, onClose }: Props): ReactElement {
       {days.map(({ day, times }) => (
         <DayTimes
           key={day}
-          title={nameOf(day, today)}
           day={day}
           times={times}
-          few={4}
+          rows={1}
           showBarber={barberId === ANY_BARBER}
           onPick={(time) => {
             onClose();

@@ -1,32 +1,41 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Button } from '@/src/components/common/Button';
+import type { Summary } from '@/src/components/common/Footer';
 import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { SPACE } from '@/src/constants/theme';
 import type { BookingForm } from '@/src/hooks/booking/useBookingForm';
+import { useKeyboardShown } from '@/src/hooks/booking/useKeyboardShown';
 import { t } from '@/src/i18n';
-import type { FormRoute } from '@/src/lib/booking/values';
 import { priceOf, timesWithBarber, titleOf } from '@/src/lib/booking/wording';
 import { formatFor } from '@/src/lib/format';
+import { FindTimeButton } from './FindTimeButton';
 import { ScrollToPart } from './FormPart';
 
 interface Props {
-  route: FormRoute;
   form: BookingForm;
   children: ReactNode;
 }
 
-function summaryOf({ book, plan }: BookingForm): string {
+function summaryOf({ book, plan, values }: BookingForm): Summary {
   const date = formatFor(book.shop).date(plan.first.start);
+  const price = priceOf(book, values.serviceIds);
   const more = plan.later.filter(({ remedy }) => remedy !== 'skip').length;
+  const times = timesWithBarber(book, plan.first);
   return more
-    ? t('booking.summaryMany', { count: more + 1, date })
-    : t('booking.summary', { date, times: timesWithBarber(book, plan.first) });
+    ? {
+        label: t('booking.summaryMany', { count: more + 1, date }),
+        value: t('booking.each', { price }),
+      }
+    : { label: t('booking.summary', { date, times }), value: price };
 }
 
 /** The frame of every booking form: what would be saved, above Save. */
-export function FormScreen({ route, form, children }: Props): ReactElement {
+export function FormScreen({ form, children }: Props): ReactElement {
+  // Above a keyboard, the room goes to what is being typed or searched.
+  const typing = useKeyboardShown();
+  const searching = typing && !form.values.clientId;
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const scrollTo = (part: View): void => {
@@ -37,30 +46,33 @@ export function FormScreen({ route, form, children }: Props): ReactElement {
   };
   return (
     <Screen
-      title={titleOf(route)}
+      title={titleOf(form.route)}
+      actions={
+        // A caller asks for a time before giving a name, when the client list fills the screen.
+        !form.values.clientId && <FindTimeButton iconOnly form={form} />
+      }
       back
       scrollRef={scroller}
-      summary={{
-        label: summaryOf(form),
-        value: priceOf(form.book, form.values.serviceIds),
-      }}
+      summary={typing ? undefined : summaryOf(form)}
       footer={
-        <Row style={styles.actions}>
-          {form.plan.needsText && (
+        searching ? null : (
+          <Row style={styles.actions}>
+            {form.plan.needsText && (
+              <Button
+                small
+                kind="ghost"
+                label={t('booking.saveSilently')}
+                onPress={() => form.save({ textSkipped: true })}
+                style={styles.silent}
+              />
+            )}
             <Button
-              small
-              kind="ghost"
-              label={t('booking.saveSilently')}
-              onPress={() => form.save({ textSkipped: true })}
-              style={styles.silent}
+              label={t('common.save')}
+              onPress={form.save}
+              style={styles.save}
             />
-          )}
-          <Button
-            label={t('common.save')}
-            onPress={form.save}
-            style={styles.save}
-          />
-        </Row>
+          </Row>
+        )
       }
     >
       <View ref={content} collapsable={false} style={styles.content}>

@@ -1,13 +1,17 @@
 import type { FreeTime } from '@barbershop/rules/free-times';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip } from '@/src/components/common/Chip';
 import { Row } from '@/src/components/common/Row';
+import { useTimeColumns } from '@/src/hooks/booking/useTimeColumns';
 import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { t } from '@/src/i18n';
 import { barberName } from '@/src/lib/lookups';
 import type { Destination } from '@/src/lib/moves';
+
+/** Around each time, as a percentage of the row. */
+const MARGIN = 0.8;
 
 export interface TimeGridProps {
   times: FreeTime[];
@@ -25,7 +29,7 @@ export function TimeGrid({
 }: TimeGridProps): ReactElement {
   const format = useFormat();
   const members = useBook((book) => book.members);
-  const roomy = useWindowDimensions().fontScale > 1.15;
+  const width = `${100 / useTimeColumns() - 2 * MARGIN - 0.05}%` as const;
   return (
     <Row wrap gap={0} style={styles.grid}>
       {times.map(({ memberId, start }) => {
@@ -46,7 +50,7 @@ export function TimeGrid({
               selected: start === chosen,
             })}
             onPress={() => onPick({ memberId, start })}
-            style={[styles.chip, roomy && styles.roomy]}
+            style={[styles.chip, { width }]}
           />
         );
       })}
@@ -55,7 +59,6 @@ export function TimeGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'stretch', columnGap: '1.6%', rowGap: 6 },
-  chip: { width: '23.7%', paddingHorizontal: 0 },
-  roomy: { width: '49%' },
+  grid: { alignItems: 'stretch', margin: `-${MARGIN}%` },
+  chip: { margin: `${MARGIN}%`, paddingHorizontal: 0 },
 });

@@ -6,8 +6,10 @@ import { Button } from '@/src/components/common/Button';
 import { Chip } from '@/src/components/common/Chip';
 import { Row } from '@/src/components/common/Row';
 import { Text } from '@/src/components/common/Text';
+import { useTimeColumns } from '@/src/hooks/booking/useTimeColumns';
 import { useNow } from '@/src/hooks/useNow';
 import { t } from '@/src/i18n';
+import { wellApart } from '@/src/lib/booking/find-times';
 import type { Visit } from '@/src/lib/booking/plan';
 import { formatFor } from '@/src/lib/format';
 import { bookableBarbers } from '@/src/lib/lookups';
@@ -36,10 +38,11 @@ export function WaysOut({
   const now = useNow();
   // A booking written down afterwards is looking for room in the past too.
   const earliest = end < now ? 0 : now;
-  const times = nearestFree(
-    book,
-    { memberId, start, minutes, exceptId: id },
-    earliest,
+  const count = Math.max(3, useTimeColumns());
+  const wanted = { memberId, start, minutes, exceptId: id };
+  const times = wellApart(
+    nearestFree(book, wanted, earliest, 4 * count),
+    count,
   );
   const others = bookableBarbers(book).filter(
     (barber) =>

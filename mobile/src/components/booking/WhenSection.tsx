@@ -1,11 +1,9 @@
 import { clockOf, dayOf, instantFrom, instantOf } from '@barbershop/rules/time';
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import History from 'lucide-react-native/icons/history';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/src/components/common/Banner';
-import { Button } from '@/src/components/common/Button';
 import { DateField } from '@/src/components/common/DateField';
 import { OptionField } from '@/src/components/common/OptionField';
 import { Row } from '@/src/components/common/Row';
@@ -17,14 +15,13 @@ import { t } from '@/src/i18n';
 import { atTime } from '@/src/lib/booking/values';
 import { barberOptions, hasBarberChoice } from '@/src/lib/booking/wording';
 import type { Destination } from '@/src/lib/moves';
-import { FindTimeSheet } from './FindTimeSheet';
+import { FindTimeButton } from './FindTimeButton';
 
 export function WhenSection({ form }: { form: BookingForm }): ReactElement {
   const { book, values, plan } = form;
   const { memberId, start } = values;
   const { timeZone: zone, hourCycle } = book.shop;
   const now = useNow();
-  const [finding, setFinding] = useState(false);
   const [day, clock] = [dayOf(start, zone), clockOf(start, zone)];
   const move = (to: Partial<Destination>): void =>
     form.set(atTime({ memberId, start, ...to }));
@@ -61,18 +58,7 @@ export function WhenSection({ form }: { form: BookingForm }): ReactElement {
             style={styles.half}
           />
         )}
-        <Button
-          small
-          kind="secondary"
-          icon={CalendarSearch}
-          label={t('booking.find.title')}
-          disabled={plan.minutes === 0}
-          onPress={() => {
-            Keyboard.dismiss();
-            setFinding(true);
-          }}
-          style={[styles.half, styles.find]}
-        />
+        <FindTimeButton form={form} style={[styles.half, styles.find]} />
       </Row>
       {plan.asksForSlot && start < now && (
         <Banner wrap tone="warn" icon={History} text={t('booking.when.past')} />
@@ -83,13 +69,6 @@ export function WhenSection({ form }: { form: BookingForm }): ReactElement {
           tone="warn"
           icon={TriangleAlert}
           text={t('booking.when.overridden')}
-        />
-      )}
-      {finding && (
-        <FindTimeSheet
-          form={form}
-          onPick={move}
-          onClose={() => setFinding(false)}
         />
       )}
     </Section>

@@ -26,6 +26,7 @@ export type Part = 'client' | 'services' | 'slot' | 'series' | 'notes';
 export type Fault = { part: Part } | null;
 
 export interface BookingForm {
+  route: FormRoute;
   book: Book;
   values: BookingValues;
   opening: Opening;
@@ -106,6 +107,7 @@ export function useBookingForm(route: FormRoute): BookingForm {
   };
 
   return {
+    route,
     book,
     values,
     opening,

@@ -4,6 +4,7 @@ import { LIMITS } from '@barbershop/rules/limits';
 import type { Day, Member } from '@barbershop/rules/records';
 import {
   DAY,
+  MINUTE,
   addDays,
   daySpan,
   instantFrom,
@@ -42,7 +43,7 @@ function partOf(day: Day, part: DayPart, zone: string): Span {
   }[part];
 }
 
-export function timesOn(book: Book, day: Day, search: TimeSearch): FreeTime[] {
+function timesOn(book: Book, day: Day, search: TimeSearch): FreeTime[] {
   const { start, end } = partOf(day, search.part, book.shop.timeZone);
   const range = { start: Math.max(start, search.notBefore), end };
   if (range.start >= end) return [];
@@ -76,18 +77,23 @@ export function freeDays(
   return days;
 }
 
-function spread(times: FreeTime[], count: number): FreeTime[] {
-  const step = Math.max(1, times.length / count);
+/** A few to read out, from across the day. One that leaves an unusable gap is a last resort. */
+export function shortlist(times: FreeTime[], count: number): FreeTime[] {
+  const tidy = times.filter((time) => time.tidy);
+  const pool = tidy.length ? tidy : times;
+  const step = Math.max(1, pool.length / count);
   const picks = Array.from({ length: count }, (_, n) => Math.floor(n * step));
-  return picks.flatMap((index) => times[index] ?? []);
+  return picks.flatMap((index) => pool[index] ?? []);
 }
 
-/** A few to read out, from across the day: those that leave no unusable gap first. */
-export function shortlist(times: FreeTime[], count: number): FreeTime[] {
-  const tidy = spread(
-    times.filter((time) => time.tidy),
-    count,
-  );
-  const others = times.filter((time) => !time.tidy);
-  return [...tidy, ...spread(others, count - tidy.length)];
+/** The first `count` that are half an hour apart: 10:30 and 10:45 are hardly a choice. */
+export function wellApart(times: FreeTime[], count: number): FreeTime[] {
+  const kept: FreeTime[] = [];
+  for (const time of times) {
+    const apart = kept.every(
+      ({ start }) => Math.abs(start - time.start) >= 30 * MINUTE,
+    );
+    if (apart && kept.length < count) kept.push(time);
+  }
+  return kept;
 }
