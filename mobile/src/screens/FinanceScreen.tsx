@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Button } from '@/src/components/common/Button';
 import { Screen } from '@/src/components/common/Screen';
-import { BarberChips } from '@/src/components/common/BarberChips';
+import { BarberFilter } from '@/src/components/finance/BarberFilter';
 import { IncomeCard } from '@/src/components/finance/IncomeCard';
 import { PaymentList } from '@/src/components/finance/PaymentList';
 import { useFinance } from '@/src/hooks/finance/useFinance';
@@ -34,15 +34,7 @@ export function FinanceScreen(): ReactElement {
     >
       <PaymentList book={book} payments={payments} showBarbers={hasTeam}>
         <IncomeCard barber={barber} {...income} />
-        {hasTeam && (
-          <BarberChips
-            label={t('finance.barber')}
-            noneLabel={t('finance.allBarbers')}
-            barbers={barbers}
-            value={barber?.id ?? null}
-            onChange={filterBy}
-          />
-        )}
+        {hasTeam && <BarberFilter {...{ barbers, barber, filterBy }} />}
       </PaymentList>
     </Screen>
   );

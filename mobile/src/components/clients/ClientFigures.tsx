@@ -15,7 +15,7 @@ import { oneDecimal, percent } from '@/src/lib/figures';
 
 const COUNTS = [
   ['completed', STATUS_TONES.completed],
-  ['noShow', STATUS_TONES.no_show],
+  ['noShow', 'warn'],
   ['cancelled', STATUS_TONES.cancelled],
 ] as const;
 

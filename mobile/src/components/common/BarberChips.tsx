@@ -1,8 +1,7 @@
 import type { Member } from '@barbershop/rules/records';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from './Chip';
-import { SPACE } from '@/src/constants/theme';
+import { Row } from './Row';
 
 interface Props {
   label: string;
@@ -13,7 +12,6 @@ interface Props {
   noneLabel?: string;
 }
 
-/** One line that scrolls to the edges of a padded screen. */
 export function BarberChips({
   label,
   barbers,
@@ -25,15 +23,7 @@ export function BarberChips({
     ? [{ id: null, displayName: noneLabel }, ...barbers]
     : barbers;
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bleed}
-      contentContainerStyle={styles.line}
-    >
+    <Row wrap role="radiogroup" aria-label={label}>
       {choices.map(({ id, displayName }) => (
         <Chip
           key={id}
@@ -43,11 +33,6 @@ export function BarberChips({
           onPress={() => onChange(id)}
         />
       ))}
-    </ScrollView>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  bleed: { flexGrow: 0, marginHorizontal: -SPACE.lg },
-  line: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-});

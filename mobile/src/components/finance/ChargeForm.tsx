@@ -48,6 +48,8 @@ export function ChargeForm({ paymentId, sale }: Props): ReactElement {
     >
       {booking && <ChargeNotice booking={booking} />}
       <ChargeItems control={control} fault={fault} />
+      <MethodField control={control} />
+      {!booking && <WalkInFields control={control} />}
       <Row gap={SPACE.md} style={styles.pair}>
         {(['discount', 'tip'] as const).map((name) => (
           <AmountField
@@ -58,12 +60,7 @@ export function ChargeForm({ paymentId, sale }: Props): ReactElement {
           />
         ))}
       </Row>
-      <MethodField control={control} />
-      {booking ? (
-        <RatingFields control={control} />
-      ) : (
-        <WalkInFields control={control} />
-      )}
+      {booking && <RatingFields control={control} />}
     </Screen>
   );
 }

@@ -26,7 +26,7 @@ export function ChargeItems({ control, fault }: Props): ReactElement {
     <ServiceMenu
       onPick={(item) => {
         setAdding(false);
-        append(item, { shouldFocus: false });
+        append(item, { shouldFocus: item.price === '' });
       }}
     />
   );

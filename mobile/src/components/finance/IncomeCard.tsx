@@ -28,20 +28,22 @@ export function IncomeCard({
           : t(whose)
       }
       value={format.money(total)}
-      detail={t('finance.payments', { count })}
+      detail={count ? t('finance.payments', { count }) : undefined}
     >
-      <Row wrap spread gap={SPACE.md} style={styles.split}>
-        {byMethod.map((part) => (
-          <View key={part.method} accessible style={styles.part}>
-            <Text variant="small" color="onHeroSoft">
-              {t(`finance.method.${part.method}`)}
-            </Text>
-            <Text variant="item" color="onHero" tabular>
-              {format.money(part.total)}
-            </Text>
-          </View>
-        ))}
-      </Row>
+      {count > 0 && (
+        <Row wrap gap={SPACE.md} style={styles.split}>
+          {byMethod.map((part) => (
+            <View key={part.method} accessible style={styles.part}>
+              <Text variant="small" color="onHeroSoft">
+                {t(`finance.method.${part.method}`)}
+              </Text>
+              <Text variant="item" color="onHero" tabular>
+                {format.money(part.total)}
+              </Text>
+            </View>
+          ))}
+        </Row>
+      )}
     </HeroCard>
   );
 }

@@ -66,7 +66,8 @@ export function BarChart({ bars }: { bars: Bar[] }): ReactElement {
                   bar !== chosen && styles.dim,
                   {
                     height: Math.ceil((HEIGHT * Number(bar.earnings)) / top),
-                    backgroundColor: colors.onHero,
+                    backgroundColor:
+                      bar === chosen ? colors.onHero : colors.onHeroSoft,
                   },
                 ]}
               />
@@ -107,7 +108,7 @@ const styles = StyleSheet.create({
   },
   slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   bar: { width: '66%', borderTopLeftRadius: 4, borderTopRightRadius: 4 },
-  dim: { opacity: 0.45 },
+  dim: { opacity: 0.6 },
   ticks: { marginLeft: AXIS_WIDTH },
   tick: { width: TICK_WIDTH, maxWidth: TICK_WIDTH },
 });

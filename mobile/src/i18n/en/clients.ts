@@ -20,7 +20,8 @@ export const clients = {
     attendance: 'Attendance',
     counts: {
       completed: '{{count}} attended',
-      noShow: '{{count}} no-show',
+      noShow_one: '{{count}} no-show',
+      noShow_other: '{{count}} no-shows',
       cancelled: '{{count}} cancelled',
     },
     rating: 'Average rating',
