@@ -3,15 +3,18 @@ import { addDays } from '@barbershop/rules/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { BarberChips } from '@/src/components/agenda/BarberChips';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Uncovered } from '@/src/components/agenda/Uncovered';
 import { WeekGrid } from '@/src/components/agenda/WeekGrid';
+import { BarberChips } from '@/src/components/common/BarberChips';
 import { IconButton } from '@/src/components/common/IconButton';
 import { Row } from '@/src/components/common/Row';
 import { Screen } from '@/src/components/common/Screen';
 import { Text } from '@/src/components/common/Text';
+import { SPACE } from '@/src/constants/theme';
 import { useWeek } from '@/src/hooks/agenda/useWeek';
 import { t } from '@/src/i18n';
+import { lengthInWords } from '@/src/lib/agenda/words';
 
 export function WeekScreen(): ReactElement {
   const { monday, barber, barbers, coverage, ...week } = useWeek();
@@ -21,14 +24,25 @@ export function WeekScreen(): ReactElement {
       wide
       scroll={false}
       title={t('agenda.week.title')}
-      subtitle={barber.displayName}
+      subtitle={
+        week.free
+          ? `${barber.displayName} · ${t('agenda.free', { length: lengthInWords(week.free) })}`
+          : barber.displayName
+      }
       pinned={
         barbers.length > 1 && (
-          <BarberChips
-            barbers={barbers}
-            value={barber.id}
-            onChange={week.chooseBarber}
-          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.chips}
+          >
+            <BarberChips
+              label={t('agenda.week.barber')}
+              barbers={barbers}
+              value={barber.id}
+              onChange={week.chooseBarber}
+            />
+          </ScrollView>
         )
       }
       footer={
@@ -60,3 +74,7 @@ export function WeekScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
+});

@@ -2,9 +2,9 @@
 import type { Absence, Day } from '@barbershop/rules/records';
 import { router } from 'expo-router';
 import { t } from '@/src/i18n';
+import { appointmentHref } from '@/src/lib/appointment-href';
 import { choose, confirm } from '@/src/lib/dialog';
 import { formatFor } from '@/src/lib/format';
-import { haptics } from '@/src/lib/haptics';
 import { barberName, servicesOnOffer } from '@/src/lib/lookups';
 import type { Destination } from '@/src/lib/moves';
 import { toast, toastError } from '@/src/lib/toast';
@@ -25,7 +25,7 @@ const muted = (): boolean => performance.now() < mutedUntil;
 export const openServices = (): void => router.navigate('/services');
 
 export const openAppointment = (id: string): void =>
-  router.navigate({ pathname: '/appointment/[id]', params: { id } });
+  router.navigate(appointmentHref(id));
 
 export const openWeek = (day: Day, memberId?: string): void =>
   router.navigate({ pathname: '/week', params: { day, memberId } });
@@ -67,7 +67,6 @@ export function tapFreeTime(to: Destination): void {
 
 export async function holdFreeTime(slot: Destination): Promise<void> {
   const book = currentBook();
-  haptics.tick();
   const choice = await choose({
     title: `${barberName(book, slot.memberId)}, ${formatFor(book.shop).time(slot.start)}`,
     choices: [

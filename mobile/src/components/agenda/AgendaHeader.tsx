@@ -5,15 +5,16 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/src/components/common/IconButton';
 import { Row } from '@/src/components/common/Row';
-import { Tap } from '@/src/components/common/Tap';
+
 import { Text } from '@/src/components/common/Text';
 import { SPACE } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
 import { openSheet } from '@/src/store/useAgenda';
+import { Cover } from './Cover';
 import { Income } from './Income';
 
 interface Props {
@@ -33,13 +34,10 @@ export function AgendaHeader({ day, today, count }: Props): ReactElement {
   ];
   return (
     <Row gap={0} style={styles.header}>
-      <Tap
-        aria-label={t('agenda.chooseDate')}
-        onPress={() => openSheet('month')}
-        style={styles.date}
-      >
+      <View style={styles.date}>
         <Row gap={2}>
           <Text
+            role="heading"
             variant="subheading"
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}
@@ -57,7 +55,11 @@ export function AgendaHeader({ day, today, count }: Props): ReactElement {
         >
           {subtitle.filter(Boolean).join(' · ')}
         </Text>
-      </Tap>
+        <Cover
+          label={t('agenda.chooseDate')}
+          onPress={() => openSheet('month')}
+        />
+      </View>
       <Income />
       <IconButton
         icon={Search}
@@ -75,6 +77,6 @@ export function AgendaHeader({ day, today, count }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { height: 52, paddingLeft: SPACE.md },
-  date: { flex: 1, justifyContent: 'center' },
+  date: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   title: { flexShrink: 1 },
 });

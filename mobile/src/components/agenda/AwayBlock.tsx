@@ -1,6 +1,6 @@
 import { spanOf } from '@barbershop/rules/time';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/src/constants/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useTheme } from '@/src/hooks/useTheme';
@@ -9,6 +9,8 @@ import type { Away } from '@/src/lib/agenda/plan';
 import { absenceName } from '@/src/lib/agenda/words';
 import { tapAbsence } from '@/src/services/agenda';
 import { Captions } from './Captions';
+import { Cover } from './Cover';
+import { groundOf } from './ground';
 
 interface Props {
   away: Away;
@@ -23,7 +25,7 @@ export function AwayBlock({
   box,
   rows,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const format = useFormat();
   const { start, end } = spanOf(absence);
   const [first, last] = [format.date(start), format.date(end - 1)];
@@ -38,16 +40,13 @@ export function AwayBlock({
   const when = wholeDays ? dates : times;
   const name = absenceName(absence);
   return (
-    <Pressable
-      role="button"
-      aria-label={`${name}, ${when}, ${barber}`}
-      onPress={() => tapAbsence(absence)}
-      style={({ pressed }) => [
+    <View
+      style={[
         styles.away,
         box,
         {
-          backgroundColor: pressed ? colors.fill : colors.fillStrong,
-          borderColor: colors.outline,
+          backgroundColor: groundOf(theme).shut,
+          borderColor: theme.colors.outline,
         },
       ]}
     >
@@ -61,7 +60,11 @@ export function AwayBlock({
         width={box.width}
         height={box.height}
       />
-    </Pressable>
+      <Cover
+        label={`${name}, ${when}, ${barber}`}
+        onPress={() => tapAbsence(absence)}
+      />
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Appointment } from '@barbershop/rules/records';
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
@@ -8,6 +8,7 @@ import type { Box } from '@/src/lib/agenda/grid';
 import { standingOf } from '@/src/lib/agenda/words';
 import type { Format } from '@/src/lib/format';
 import { tapBlock } from '@/src/services/agenda';
+import { Cover } from './Cover';
 import { MARK_ICONS, STANDING_ICONS, toneOf } from './marks';
 import { RowFace } from './RowFace';
 import { TimelineFace } from './TimelineFace';
@@ -45,43 +46,54 @@ export const Block = memo(function Block(props: Props): ReactElement {
     unsynced && MARK_ICONS.unsynced,
     STANDING_ICONS[standing],
   ].filter((icon) => !!icon);
+  const box = {
+    left: props.left,
+    top: props.top,
+    width: props.width,
+    height: props.height,
+  };
   const [gapX, gapY] = inRow ? [1, 2] : [3, 1];
-  const width = props.width - 2 * gapX;
-  const height = props.height - 2 * gapY;
+  const width = box.width - 2 * gapX;
+  const height = box.height - 2 * gapY;
   const Face = inRow ? RowFace : TimelineFace;
   return (
-    <Pressable
-      role="button"
-      aria-label={label.filter(Boolean).join(', ')}
-      onPress={() => tapBlock(booking.id)}
-      style={({ pressed }) => [
-        styles.block,
-        standing === 'conflict' && styles.conflict,
-        booking.conflict && styles.raised,
-        (pressed || props.lifted) && styles.faded,
-        {
-          left: props.left + gapX,
-          top: props.top + gapY,
-          width,
-          height,
-          backgroundColor: tint.fill,
-          borderColor: tint.edge,
-        },
-      ]}
-    >
-      <Face
-        client={client}
-        start={format.time(booking.start)}
-        times={times}
-        services={props.services}
-        notes={booking.notes}
-        standing={standing}
-        icons={icons}
-        color={tint.text}
-        width={width / zoom}
-        height={height / zoom}
+    <>
+      <View
+        aria-hidden
+        style={[
+          styles.block,
+          standing === 'conflict' && styles.conflict,
+          booking.conflict && styles.raised,
+          props.lifted && styles.faded,
+          {
+            left: box.left + gapX,
+            top: box.top + gapY,
+            width,
+            height,
+            backgroundColor: tint.fill,
+            borderColor: tint.edge,
+          },
+        ]}
+      >
+        <Face
+          client={client}
+          start={format.time(booking.start)}
+          times={times}
+          services={props.services}
+          notes={booking.notes}
+          standing={standing}
+          icons={icons}
+          color={tint.text}
+          width={width / zoom}
+          height={height / zoom}
+        />
+      </View>
+      <Cover
+        label={label.filter(Boolean).join(', ')}
+        onPress={() => tapBlock(booking.id)}
+        style={[box, booking.conflict && styles.raised]}
       />
-    </Pressable>
+    </>
   );
 });
 

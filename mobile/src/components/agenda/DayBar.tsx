@@ -7,6 +7,7 @@ import { useTheme } from '@/src/hooks/useTheme';
 import type { Lane } from '@/src/lib/agenda/plan';
 import { shareOf } from '@/src/lib/agenda/week';
 import { standingOf } from '@/src/lib/agenda/words';
+import { groundOf } from './ground';
 import { toneOf } from './marks';
 
 interface Props {
@@ -18,7 +19,9 @@ interface Props {
 
 /** The whole day at a glance. Touching it scrolls the timeline to that hour. */
 export function DayBar({ window, lane, width, onScrub }: Props): ReactElement {
-  const { colors, tints } = useTheme();
+  const theme = useTheme();
+  const { colors, tints } = theme;
+  const { open, shut } = groundOf(theme);
   const now = useNow();
   const minute = { start: now, end: now + MINUTE };
   const place = (span: Span) => {
@@ -39,17 +42,13 @@ export function DayBar({ window, lane, width, onScrub }: Props): ReactElement {
       onResponderMove={scrub}
       style={[
         styles.bar,
-        { width, backgroundColor: colors.card, borderColor: colors.line },
+        { width, backgroundColor: open, borderColor: colors.line },
       ]}
     >
       {[...lane.shades, ...lane.away].map((span, n) => (
         <View
           key={n}
-          style={[
-            styles.stretch,
-            place(span),
-            { backgroundColor: colors.fillStrong },
-          ]}
+          style={[styles.stretch, place(span), { backgroundColor: shut }]}
         />
       ))}
       {lane.blocks.map((block, n) => (
@@ -61,7 +60,7 @@ export function DayBar({ window, lane, width, onScrub }: Props): ReactElement {
             place(block),
             {
               backgroundColor: tints[toneOf(standingOf(block.booking))].edge,
-              borderColor: colors.card,
+              borderColor: open,
             },
           ]}
         />

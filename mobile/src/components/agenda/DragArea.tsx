@@ -23,20 +23,21 @@ const HOLD_MS = 350;
 
 function gestureFor(dragger: Dragger): ComposedGesture {
   const pan = (accepts: (pointer: PointerType) => boolean): PanGesture => {
-    let active = false;
+    // An object, because Babel copies plain variables into gesture callbacks.
+    const touch = { active: false };
     return Gesture.Pan()
       .runOnJS(true)
       .maxPointers(1)
       .onBegin(({ x, y }) => dragger.press({ x, y }))
       .onStart(({ pointerType }) => {
-        active = accepts(pointerType);
-        if (active) dragger.hold();
+        touch.active = accepts(pointerType);
+        if (touch.active) dragger.hold();
       })
       .onUpdate(({ x, y }) => {
-        if (active) dragger.drag({ x, y });
+        if (touch.active) dragger.drag({ x, y });
       })
       .onEnd((_, completed) => {
-        if (active) dragger.release(completed);
+        if (touch.active) dragger.release(completed);
       });
   };
   return Gesture.Race(
@@ -62,7 +63,7 @@ export function DragArea({ surface, scroller, children }: Props): ReactElement {
   const [dragger] = useState(() => new Dragger(scroller, surface));
   const [gesture] = useState(() => gestureFor(dragger));
   useLayoutEffect(() => dragger.over(surface), [dragger, surface]);
-  useEffect(() => () => dragger.abandon(), [dragger]);
+  useEffect(() => () => dragger.release(false), [dragger]);
   useScrollLock(area, dragger);
   return (
     <GestureHandlerRootView style={styles.area}>

@@ -13,10 +13,13 @@ export function Income(): ReactElement {
   const amount = useTodayIncome();
   return (
     <Tap
-      aria-label={t('agenda.income', { amount })}
+      aria-label={`${t('agenda.income')}, ${amount}`}
       onPress={() => router.navigate('/finance')}
       style={styles.income}
     >
+      <Text variant="small" color="soft" maxFontSizeMultiplier={1.2}>
+        {t('agenda.income')}
+      </Text>
       <Text
         variant="item"
         maxFontSizeMultiplier={1.2}
@@ -24,15 +27,14 @@ export function Income(): ReactElement {
       >
         {amount}
       </Text>
-      <Text variant="small" color="soft" maxFontSizeMultiplier={1.2}>
-        {t('agenda.takenToday')}
-      </Text>
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
+  // The amount lines up with the date, though it is read second.
   income: {
+    flexDirection: 'column-reverse',
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: SPACE.xs,

@@ -5,6 +5,7 @@ import { t } from '@/src/i18n';
 import { boxOf, type Grid } from '@/src/lib/agenda/grid';
 import type { Lane } from '@/src/lib/agenda/plan';
 import { Captions } from './Captions';
+import { groundOf } from './ground';
 
 interface Props {
   lane: Lane;
@@ -14,15 +15,14 @@ interface Props {
 
 /** Working time is bright, and the rest is shaded and named. */
 export function LaneGround({ lane, index, grid }: Props): ReactElement {
-  const { colors, dark } = useTheme();
-  const shade = dark ? colors.page : colors.fillStrong;
+  const { open, shut } = groundOf(useTheme());
   return (
     <>
       <View
         style={[
           styles.stretch,
           boxOf(grid, index, grid.window),
-          { backgroundColor: dark ? colors.fill : colors.card },
+          { backgroundColor: open },
         ]}
       />
       {lane.shades.map((span, n) => {
@@ -30,7 +30,7 @@ export function LaneGround({ lane, index, grid }: Props): ReactElement {
         return (
           <View
             key={n}
-            style={[styles.stretch, box, { backgroundColor: shade }]}
+            style={[styles.stretch, box, { backgroundColor: shut }]}
           >
             <Captions
               text={t(`agenda.shade.${span.kind}`)}

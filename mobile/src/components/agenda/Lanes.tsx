@@ -29,10 +29,11 @@ export function Lanes({ lanes, grid, only }: Props): ReactElement {
         lanes={lanes.length}
         hours={hoursIn(grid.window, zone)}
       />
+      <NowLine grid={grid} lanes={lanes.length} />
       {lanes.map((lane, index) => (
         <LaneItems key={lane.member.id} {...{ lane, index, grid, only }} />
       ))}
-      <NowLine grid={grid} lanes={lanes.length} />
+
       <MoveLayer grid={grid} lanes={lanes} />
     </>
   );

@@ -36,5 +36,5 @@ export function NowLine({
 }
 
 const styles = StyleSheet.create({
-  line: { position: 'absolute', pointerEvents: 'none', opacity: 0.7 },
+  line: { position: 'absolute', pointerEvents: 'none' },
 });

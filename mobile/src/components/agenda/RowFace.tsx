@@ -14,7 +14,7 @@ export function RowFace(props: FaceProps): ReactElement | null {
   const narrow = width < 54;
   const wide = width >= 150;
   const lines = Math.max(1, Math.floor((height - 6) / 16));
-  const nameLines = lines > 2 && !wide && !narrow ? 2 : 1;
+  const nameLines = lines > 2 && !narrow && width < 120 ? 2 : 1;
   const signs = props.icons.map((Icon, index) => (
     <Icon key={index} size={12} strokeWidth={2.6} color={color} />
   ));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tap } from '@/src/components/common/Tap';
 import { Text } from '@/src/components/common/Text';
 import { RADIUS, SPACE, TARGET } from '@/src/constants/theme';
+import { useNow } from '@/src/hooks/useNow';
 import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
 import type { Lane } from '@/src/lib/agenda/plan';
@@ -18,6 +19,7 @@ interface Props {
 
 export function RowName({ lane, top, height }: Props): ReactElement {
   const { colors } = useTheme();
+  const now = useNow();
   const { id, displayName, colour } = lane.member;
   const reach = Math.max(TARGET, height);
   return (
@@ -27,20 +29,22 @@ export function RowName({ lane, top, height }: Props): ReactElement {
         onPress={() => tapName(id)}
         style={[styles.name, { height: reach }]}
       >
-        <View style={[styles.dot, { backgroundColor: colour }]} />
-        <Text variant="strong" numberOfLines={1} style={styles.words}>
-          {displayName}
-        </Text>
-        <ChevronRight size={14} color={colors.soft} />
+        <View style={[styles.plate, { backgroundColor: colors.page }]}>
+          <View style={[styles.dot, { backgroundColor: colour }]} />
+          <Text variant="strong" numberOfLines={1} style={styles.words}>
+            {displayName}
+          </Text>
+          <ChevronRight size={14} color={colors.soft} />
+        </View>
       </Tap>
       <Text
         variant="small"
         color="soft"
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
-        style={styles.summary}
+        style={[styles.summary, { backgroundColor: colors.page }]}
       >
-        {laneSummary(lane)}
+        {laneSummary(lane, now)}
       </Text>
     </View>
   );
@@ -60,11 +64,11 @@ const styles = StyleSheet.create({
   },
   name: {
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    justifyContent: 'center',
     paddingHorizontal: SPACE.md,
   },
+  // Lines scroll past behind the words.
+  plate: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
   words: { flexShrink: 1 },
   summary: { pointerEvents: 'none' },

@@ -1,11 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import { RADIUS } from '@/src/constants/theme';
-import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
 import type { Box } from '@/src/lib/agenda/grid';
 import type { Format } from '@/src/lib/format';
 import { tapFreeTime } from '@/src/services/agenda';
+import { Cover } from './Cover';
 
 interface Props extends Box {
   memberId: string;
@@ -23,24 +21,14 @@ export const Slot = memo(function Slot({
   format,
   ...box
 }: Props): ReactElement {
-  const { tints } = useTheme();
   return (
-    <Pressable
-      role="button"
-      aria-label={t(overtime ? 'agenda.bookOvertime' : 'agenda.bookAt', {
+    <Cover
+      label={t(overtime ? 'agenda.bookOvertime' : 'agenda.bookAt', {
         barber,
         time: format.time(start),
       })}
       onPress={() => tapFreeTime({ memberId, start })}
-      style={({ pressed }) => [
-        styles.slot,
-        box,
-        pressed && { backgroundColor: tints.info.fill },
-      ]}
+      style={box}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  slot: { position: 'absolute', borderRadius: RADIUS.block },
 });

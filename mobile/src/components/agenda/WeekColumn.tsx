@@ -2,18 +2,20 @@ import { formatDay } from '@barbershop/rules/dates';
 import { MINUTE, type Span } from '@barbershop/rules/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Tap } from '@/src/components/common/Tap';
+
 import { Text } from '@/src/components/common/Text';
 import { RADIUS, SPACE } from '@/src/constants/theme';
 import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
+import { useNow } from '@/src/hooks/useNow';
 import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
-import type { DayPlan } from '@/src/lib/agenda/plan';
+import { freeFrom, type DayPlan } from '@/src/lib/agenda/plan';
 import { clockSpan, shareOf } from '@/src/lib/agenda/week';
 import { bareTime, lengthInWords, standingOf } from '@/src/lib/agenda/words';
 import { clientName } from '@/src/lib/lookups';
 
+import { Cover } from './Cover';
 export const COLUMN_HEAD = 48;
 
 interface Props {
@@ -40,7 +42,9 @@ export function WeekColumn({
   const clients = useBook((book) => book.clients);
   const format = useFormat();
   const { day, lanes } = plan;
-  const { blocks = [], free = [], away = [] } = lanes[0] ?? {};
+  const now = useNow();
+  const { blocks = [], away = [] } = lanes[0] ?? {};
+  const free = lanes.flatMap((lane) => freeFrom(lane, now));
   const place = (span: Span) => {
     const { from, length } = shareOf(clockSpan(span, day, zone), axis);
     return { top: from, height: length };
@@ -55,8 +59,9 @@ export function WeekColumn({
       : t('agenda.week.noGaps'),
   ];
   return (
-    <Tap aria-label={label.join(', ')} onPress={onPress} style={styles.column}>
+    <View style={styles.column}>
       <View
+        aria-hidden
         style={[
           styles.head,
           { height: COLUMN_HEAD * zoom - SPACE.xs },
@@ -79,7 +84,7 @@ export function WeekColumn({
           {Number(day.slice(8))}
         </Text>
       </View>
-      <View style={[styles.day, { backgroundColor: colors.fill }]}>
+      <View aria-hidden style={[styles.day, { backgroundColor: colors.fill }]}>
         {away.map((span, n) => (
           <View
             key={n}
@@ -133,7 +138,7 @@ export function WeekColumn({
               styles.stretch,
               styles.block,
               place(block),
-              { backgroundColor: tints.neutral.fill, borderColor: colors.page },
+              { backgroundColor: tints.info.fill, borderColor: colors.page },
               standingOf(block.booking) === 'conflict' && [
                 styles.beside,
                 { backgroundColor: tints.bad.edge },
@@ -141,19 +146,15 @@ export function WeekColumn({
             ]}
           >
             {wide && lasts(block, 25) && !block.booking.conflict && (
-              <Text
-                variant="small"
-                color="soft"
-                numberOfLines={1}
-                style={styles.client}
-              >
+              <Text variant="small" numberOfLines={1} style={styles.client}>
                 {clientName({ clients }, block.booking.clientId)}
               </Text>
             )}
           </View>
         ))}
       </View>
-    </Tap>
+      <Cover label={label.join(', ')} onPress={onPress} />
+    </View>
   );
 }
 

@@ -7,6 +7,7 @@ import { IconButton } from '@/src/components/common/IconButton';
 import { Row } from '@/src/components/common/Row';
 import { Text } from '@/src/components/common/Text';
 import { SPACE } from '@/src/constants/theme';
+import { useNow } from '@/src/hooks/useNow';
 import { t } from '@/src/i18n';
 import type { DayPlan, Lane } from '@/src/lib/agenda/plan';
 import { laneSummary } from '@/src/lib/agenda/words';
@@ -24,6 +25,7 @@ interface Props {
 }
 
 export function WholeDay({ plan, lane, width, onScrub }: Props): ReactElement {
+  const now = useNow();
   const focused = useAgenda((state) => state.focusId !== null);
   return (
     <View style={styles.whole}>
@@ -45,7 +47,7 @@ export function WholeDay({ plan, lane, width, onScrub }: Props): ReactElement {
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}
           >
-            {laneSummary(lane)}
+            {laneSummary(lane, now)}
           </Text>
         </View>
         <Button

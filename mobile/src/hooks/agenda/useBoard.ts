@@ -7,9 +7,10 @@ import {
   DOCK_ROOM,
   laneOffset,
   offsetOf,
-  stretchAround,
+  stretchFrom,
   timeAt,
 } from '@/src/lib/agenda/grid';
+import { leadInto } from '@/src/lib/agenda/plan';
 import { Scroller } from '@/src/lib/agenda/scroller';
 import { now } from '@/src/services/device';
 import { useAgenda, type Aim } from '@/src/store/useAgenda';
@@ -22,7 +23,7 @@ interface Board {
 
 function sightOf({ plan, grid, view }: Surface, aim: Aim, today: Day): Span {
   const at = aim.at ?? (plan.day === today ? now() : plan.begins);
-  return stretchAround(grid, view, at);
+  return stretchFrom(grid, view, leadInto(plan, at));
 }
 
 function isInSight(

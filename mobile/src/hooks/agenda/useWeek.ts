@@ -1,17 +1,18 @@
 import { mondayOf } from '@barbershop/rules/dates';
 import type { Day, Member } from '@barbershop/rules/records';
+import { joinSpans, totalLength } from '@barbershop/rules/spans';
 import { addDays, dayStart } from '@barbershop/rules/time';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useBook } from '@/src/hooks/useBook';
-import { useToday } from '@/src/hooks/useNow';
+import { useNow, useToday } from '@/src/hooks/useNow';
 import { useCoverage, type Coverage } from '@/src/hooks/useServerRead';
-import { planDay, type DayPlan } from '@/src/lib/agenda/plan';
+import { freeFrom, planDay, type DayPlan } from '@/src/lib/agenda/plan';
 import { reachOf } from '@/src/lib/agenda/window';
+import { bookableBarbers } from '@/src/lib/lookups';
 import { goBack } from '@/src/lib/navigation';
 import { focusOn, pickDay } from '@/src/store/useAgenda';
 import { useDaySource } from './useDaySource';
-import { bookableBarbers } from '@/src/lib/lookups';
 
 interface Week {
   today: Day;
@@ -19,8 +20,10 @@ interface Week {
   barber: Member;
   barbers: Member[];
   plans: DayPlan[];
+  /** How much of the week can still be sold. */
+  free: number;
   coverage: Coverage;
-  chooseBarber: (id: string) => void;
+  chooseBarber: (id: string | null) => void;
   turn: (weeks: number) => void;
   open: (day: Day) => void;
 }
@@ -37,7 +40,9 @@ export function useWeek(): Week {
   const [monday, setMonday] = useState(
     mondayOf((isDay(params.day) && params.day) || today),
   );
-  const [chosenId, chooseBarber] = useState(params.memberId ?? me.id);
+  const [chosenId, chooseBarber] = useState<string | null>(
+    params.memberId ?? me.id,
+  );
   const barber = barbers.find(({ id }) => id === chosenId) ?? barbers[0] ?? me;
   const range = {
     start: dayStart(monday, zone),
@@ -45,15 +50,22 @@ export function useWeek(): Week {
   };
   const source = useDaySource(range, barber.id);
   const coverage = useCoverage(range);
+  const now = useNow();
+  const plans = Array.from({ length: 7 }, (_, n) =>
+    planDay(source, addDays(monday, n)),
+  );
+  // Hours past midnight are on two days' pages.
+  const gaps = joinSpans(
+    plans.flatMap(({ lanes }) => lanes.flatMap((lane) => freeFrom(lane, now))),
+  );
   return {
     today,
     monday,
     barber,
     barbers,
     coverage,
-    plans: Array.from({ length: 7 }, (_, n) =>
-      planDay(source, addDays(monday, n)),
-    ),
+    plans,
+    free: totalLength(gaps),
     chooseBarber,
     turn: (weeks) => setMonday(addDays(monday, 7 * weeks)),
     open(day) {

@@ -3,8 +3,8 @@ export const agenda = {
   book: 'Book',
   chooseDate: 'Choose a date',
   days: 'Days',
-  income: "Today's income, {{amount}}",
-  takenToday: 'taken today',
+  income: "Today's income",
+
   bookings_zero: 'No bookings',
   bookings_one: '{{count}} booking',
   bookings_other: '{{count}} bookings',

@@ -4,7 +4,13 @@ import type { Appointment } from '@barbershop/rules/records';
 import { isFinal } from '@barbershop/rules/status';
 import { spanOf } from '@barbershop/rules/time';
 import { haptics } from '@/src/lib/haptics';
-import { holdFreeTime, muteTaps } from '@/src/services/agenda';
+import {
+  holdFreeTime,
+  muteTaps,
+  tapAbsence,
+  tapBlock,
+  tapFreeTime,
+} from '@/src/services/agenda';
 import { currentBook } from '@/src/services/device';
 import { setMove, useMove, type Move } from '@/src/store/useMove';
 import {
@@ -17,10 +23,10 @@ import {
   type Point,
   type Size,
 } from './grid';
+import { hitAt } from './hit';
 import { movedSpan } from './move';
 import type { DayPlan } from './plan';
 import type { Scroller } from './scroller';
-import { slotsIn } from './slots';
 import { edgeSpeed, snapStart } from './snap';
 
 export interface Surface {
@@ -40,14 +46,19 @@ interface Grip {
 /** A resting thumb wanders by about this much. */
 const TREMOR = 8;
 const LONGEST_FRAME_MS = 50;
+/** Frames, not time: on a stalled phone a plain tap can last as long as a hold. */
+const LONG_HOLD_FRAMES = 12;
 
 export class Dragger {
+  /** The latest press was handled here, so it is not also a tap. */
+  claimed = false;
   private origin: Point = { x: 0, y: 0 };
   private finger = this.origin;
   private anchor = this.origin;
   private travelled = false;
   private grip: Grip | null = null;
   private frame = 0;
+  private frames = 0;
 
   constructor(
     private readonly scroller: Scroller,
@@ -62,20 +73,30 @@ export class Dragger {
     muteTaps(0);
     this.origin = this.finger = finger;
     this.anchor = this.inContent(finger);
-    this.travelled = false;
+    this.travelled = this.claimed = false;
   }
 
   hold(): void {
     muteTaps(Infinity);
+    this.claimed = true;
+    this.runFrames();
     const before = useMove.getState().move;
-    const found = this.carried(before) ?? this.standing();
-    if (!found) return;
-    const { booking, to } = found;
-    const lead = timeUnder(this.surface.grid, this.anchor) - to.start;
-    this.grip = { booking, lead, before };
+    const { plan, grid } = this.surface;
+    const block = hitAt(grid, plan.lanes, this.anchor).block;
+    const carried = this.carried(before);
+    const booking = carried ?? block?.booking;
+    if (!booking || isFinal(booking.status)) return;
+    const to = (carried && before?.to) ?? {
+      memberId: booking.memberId,
+      start: Date.parse(booking.start),
+    };
+    this.grip = {
+      booking,
+      lead: timeUnder(grid, this.anchor) - to.start,
+      before,
+    };
     setMove({ id: booking.id, to, held: true });
     haptics.lift();
-    this.scrollAtEdges();
   }
 
   drag(finger: Point): void {
@@ -97,20 +118,15 @@ export class Dragger {
     const { move } = useMove.getState();
     cancelAnimationFrame(this.frame);
     this.grip = null;
-    // A browser still sends a click for the press that was a drag.
-    muteTaps(300);
-    if (!grip) {
-      if (completed && !this.travelled && !move) this.offerFreeTime();
-    } else if (completed && move) {
+    muteTaps(0);
+    if (grip && move && completed && this.travelled) {
       setMove({ ...move, held: false });
       haptics.tick();
-    } else setMove(grip.before);
-  }
-
-  /** The board is going away, perhaps under a finger. */
-  abandon(): void {
-    this.release(false);
-    muteTaps(0);
+    } else if (grip) setMove(grip.before);
+    if (!completed) return;
+    if (!this.travelled) this.claimed = this.tap();
+    // A browser still sends a click for the press that was handled here.
+    if (this.claimed) muteTaps(300);
   }
 
   get carrying(): boolean {
@@ -122,9 +138,7 @@ export class Dragger {
   }
 
   /** The booking already picked up, if the finger is on its new place. */
-  private carried(
-    move: Move | null,
-  ): { booking: Appointment; to: Move['to'] } | undefined {
+  private carried(move: Move | null): Appointment | undefined {
     const booking = move && currentBook().appointments.get(move.id);
     if (!booking) return undefined;
     const { plan, grid } = this.surface;
@@ -132,29 +146,23 @@ export class Dragger {
       ({ member }) => member.id === move.to.memberId,
     );
     const box = boxOf(grid, lane, movedSpan(booking, move.to));
-    return contains(box, this.anchor) ? { booking, to: move.to } : undefined;
+    return contains(box, this.anchor) ? booking : undefined;
   }
 
-  private standing(): { booking: Appointment; to: Move['to'] } | undefined {
+  /** A hold that went nowhere was a slow tap. False if nothing here was hit. */
+  private tap(): boolean {
+    const { move } = useMove.getState();
+    if (this.carried(move)) return true;
     const { plan, grid } = this.surface;
-    const lane = laneUnder(grid, this.anchor, plan.lanes.length);
-    const block = plan.lanes[lane]?.blocks.find((placed) =>
-      contains(boxOf(grid, lane, placed), this.anchor),
-    );
-    if (!block || isFinal(block.booking.status)) return undefined;
-    const { booking, start } = block;
-    return { booking, to: { memberId: booking.memberId, start } };
-  }
-
-  private offerFreeTime(): void {
-    const { plan, grid } = this.surface;
-    const index = laneUnder(grid, this.anchor, plan.lanes.length);
-    const lane = plan.lanes[index];
-    const slot = lane?.free
-      .flatMap(slotsIn)
-      .find((span) => contains(boxOf(grid, index, span), this.anchor));
-    if (lane && slot)
-      void holdFreeTime({ memberId: lane.member.id, start: slot.start });
+    const { lane, block, away, slot } = hitAt(grid, plan.lanes, this.anchor);
+    if (block) tapBlock(block.booking.id);
+    else if (away) tapAbsence(away.absence);
+    else if (lane && slot) {
+      const to = { memberId: lane.member.id, start: slot.start };
+      if (move || this.frames < LONG_HOLD_FRAMES) tapFreeTime(to);
+      else void holdFreeTime(to);
+    } else return false;
+    return true;
   }
 
   private follow({ booking, lead }: Grip): void {
@@ -184,12 +192,16 @@ export class Dragger {
     }
   }
 
-  private scrollAtEdges(): void {
+  /** Counts the frames of a hold, and scrolls while a booking is at an edge. */
+  private runFrames(): void {
+    this.frames = 0;
     const left = { x: false, y: false };
     let last: number | undefined;
     const step = (time: number): void => {
       const elapsed = Math.min(time - (last ?? time), LONGEST_FRAME_MS);
       last = time;
+      if (++this.frames === LONG_HOLD_FRAMES && !this.grip && !this.travelled)
+        haptics.tick();
       const { width, height } = this.surface.view;
       for (const [axis, length] of [
         ['x', width],

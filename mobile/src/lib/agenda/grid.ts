@@ -1,4 +1,5 @@
 /** From time to points and back, for barbers in rows and for one barber's timeline. */
+
 import { HOUR, type Span } from '@barbershop/rules/time';
 import type { Stacked } from './stack';
 
@@ -36,8 +37,10 @@ export interface Grid {
 export const DOCK_ROOM = 76;
 export const RULER_HEIGHT = 24;
 
+const MARGIN = 12;
+
 const ROW = { hour: 176, name: 32, least: 60, most: 112 };
-const TIMELINE = { hour: 120, hours: 60, inset: 12, margin: 12 };
+const TIMELINE = { hour: 120, hours: 60 };
 
 export const clamp = (value: number, least: number, most: number): number =>
   Math.max(least, Math.min(most, value));
@@ -78,17 +81,13 @@ export function timelineGrid(window: Span, width: number, zoom: number): Grid {
     rows: false,
     window,
     hourSize,
-    inset: TIMELINE.inset,
+    inset: MARGIN,
     gutter,
-    laneSize: width - gutter - TIMELINE.margin,
+    laneSize: width - gutter - MARGIN,
     zoom,
     content: {
       width,
-      height:
-        TIMELINE.inset +
-        hoursLong(window) * hourSize +
-        DOCK_ROOM +
-        TIMELINE.margin,
+      height: hoursLong(window) * hourSize + 2 * MARGIN + DOCK_ROOM,
     },
   };
 }
@@ -137,12 +136,16 @@ export const contains = (box: Box, { x, y }: Point): boolean =>
   y >= box.top &&
   y < box.top + box.height;
 
-/** The stretch that fills `view` with `at` near its start. */
-export function stretchAround(grid: Grid, view: Size, at: number): Span {
+/** The stretch that fills `view` from just before `from`. */
+export function stretchFrom(grid: Grid, view: Size, from: number): Span {
   const [seen, whole] = grid.rows
     ? [view.width, grid.content.width]
     : [view.height, grid.content.height];
-  const lead = grid.hourSize * (grid.rows ? 0.5 : 0.75);
-  const offset = clamp(offsetOf(grid, at) - lead, 0, Math.max(0, whole - seen));
+
+  const offset = clamp(
+    offsetOf(grid, from) - MARGIN,
+    0,
+    Math.max(0, whole - seen),
+  );
   return { start: timeAt(grid, offset), end: timeAt(grid, offset + seen) };
 }

@@ -9,7 +9,14 @@ import type {
   Shop,
 } from '@barbershop/rules/records';
 import { intersectSpans, subtractSpans } from '@barbershop/rules/spans';
-import { daySpan, overlaps, spanOf, type Span } from '@barbershop/rules/time';
+import {
+  MINUTE,
+  daySpan,
+  overlaps,
+  spanOf,
+  type Span,
+} from '@barbershop/rules/time';
+import { STEP } from './snap';
 import { stack, type Stacked } from './stack';
 import { usualPeriods, windowOf } from './window';
 
@@ -154,6 +161,20 @@ export function planDay(source: DaySource, day: Day): DayPlan {
       )
       .map(({ booking }) => booking),
   };
+}
+
+/** The gaps that can still be sold, from the next five minutes on. */
+export const freeFrom = (lane: Lane, now: number): Span[] =>
+  intersectSpans(lane.free, [
+    { start: Math.ceil(now / STEP) * STEP, end: Infinity },
+  ]);
+
+/** Where a view of `at` starts: a little earlier, and with whoever is then in a chair. */
+export function leadInto(plan: DayPlan, at: number): number {
+  const underWay = plan.lanes
+    .flatMap((lane) => lane.blocks)
+    .filter(({ start, end }) => end > at && start > at - 55 * MINUTE);
+  return Math.min(at - 15 * MINUTE, ...underWay.map(({ start }) => start));
 }
 
 export const countOf = (plan: DayPlan): number =>

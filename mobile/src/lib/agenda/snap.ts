@@ -1,7 +1,7 @@
 import { MINUTE, type Span } from '@barbershop/rules/time';
 import { clamp } from './grid';
 
-const STEP = 5 * MINUTE;
+export const STEP = 5 * MINUTE;
 /** A neighbour pulls from further than the grid does, so that gaps close easily. */
 const PULL = 4 * MINUTE;
 

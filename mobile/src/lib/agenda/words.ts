@@ -3,7 +3,7 @@ import type { Absence, Appointment } from '@barbershop/rules/records';
 import { totalLength } from '@barbershop/rules/spans';
 import { HOUR, MINUTE } from '@barbershop/rules/time';
 import { t } from '@/src/i18n';
-import type { Lane } from './plan';
+import { freeFrom, type Lane } from './plan';
 
 /** `1h 30m` */
 export function lengthInWords(length: number): string {
@@ -32,14 +32,15 @@ export const standingOf = (
   showsConflict(booking) ? 'conflict' : booking.status;
 
 /** `8 bookings · 2h 15m free` */
-export function laneSummary(lane: Lane): string {
-  const { member, blocks, free, away, takesBookings } = lane;
+export function laneSummary(lane: Lane, now: number): string {
+  const { member, blocks, away, takesBookings } = lane;
+  const free = freeFrom(lane, now);
   const count = t('agenda.bookings', { count: blocks.length });
   if (!takesBookings)
     return t(member.active ? 'agenda.notBookable' : 'agenda.left');
   if (free.length) {
     return `${count} · ${t('agenda.free', { length: lengthInWords(totalLength(free)) })}`;
   }
-  if (blocks.length) return count;
+  if (blocks.length || lane.free.length) return count;
   return away[0] ? absenceName(away[0].absence) : t('agenda.notWorking');
 }
