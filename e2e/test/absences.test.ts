@@ -121,7 +121,7 @@ test('a sick barber’s day is rehomed a tap a booking, and the texts queue up',
   expect(await phone.axe()).toEqual([]);
 
   phone.taps = 0;
-  await choose(phone, 'Álvaro', 'Give to Dee');
+  await choose(phone, 'Álvaro', /^Give to Dee/);
   await choose(phone, 'Ben', /^Move to/);
   await choose(phone, 'Chris', 'Cancel booking');
   await choose(phone, 'Dan', 'Keep');
@@ -158,7 +158,7 @@ test('case 19: a barber’s bookings are reassigned or cancelled before she is r
   await phone.goto('/team');
   await phone.tap(/^Dee/);
   await phone.tap('Remove from the team');
-  await choose(phone, 'Ben', 'Give to Marco');
+  await choose(phone, 'Ben', /^Give to Marco/);
   await phone.see('1 to sort out');
   await phone.tap('Remove Dee');
   await phone.tap('Cancel 1 booking and remove');

@@ -179,7 +179,7 @@ test('a conflict says what is in the way, and moves in one tap', async () => {
   await phone.see('Ben Carter');
   await phone.seeNo('Confirmation text');
   expect(await phone.axe()).toEqual([]);
-  await phone.tap('Tue 9 Feb, 10:30');
+  await phone.tap(/10:30/);
   await expect
     .poll(() => phone.shares)
     .toEqual([expect.stringContaining('10:30')]);

@@ -2,12 +2,12 @@
 import { minutesLong } from '@barbershop/rules/appointments';
 import { slotProblem } from '@barbershop/rules/availability';
 import type { FreeTime } from '@barbershop/rules/free-times';
-import type { Appointment, Member } from '@barbershop/rules/records';
+import type { Appointment } from '@barbershop/rules/records';
 import { isAwaited } from '@barbershop/rules/status';
 import { iso, spanOf, type Span } from '@barbershop/rules/time';
 import { diaryOf, rowsWithin, type Book } from '@barbershop/sync/book';
 import { bookableBarbers, byStart } from '@/src/lib/lookups';
-import { nearestFree } from '@/src/lib/moves';
+import { nearestFree, type Destination } from '@/src/lib/moves';
 
 /** With no filter: every booking that no longer fits the hours or an absence. */
 export interface AffectedFilter {
@@ -75,31 +75,40 @@ export function affectedBookings(
   });
 }
 
-/** The other barbers who could take the booking as it stands. */
-export function barbersFreeFor(book: Book, booking: Appointment): Member[] {
-  const span = spanOf(booking);
-  return bookableBarbers(book).filter(
-    (member) =>
-      member.id !== booking.memberId &&
-      !slotProblem(diaryOf(book, member, span), span),
-  );
+function nearestWith(
+  book: Book,
+  booking: Appointment,
+  memberIds: string[],
+  now: number,
+): FreeTime[] {
+  const { start } = spanOf(booking);
+  const wanted = { start, minutes: minutesLong(booking), exceptId: booking.id };
+  return memberIds
+    .flatMap((memberId) => nearestFree(book, { ...wanted, memberId }, now, 1))
+    .sort((a, b) => Math.abs(a.start - start) - Math.abs(b.start - start))
+    .slice(0, 1);
 }
 
-/** The nearest free time with its own barber; if they are going, with any other. */
-export function nearestHome(
+/**
+ * Where the booking could go: each other barber who is free then, or else the
+ * nearest time with one of them; then the nearest time with its own barber.
+ */
+export function homesFor(
   book: Book,
   booking: Appointment,
   now: number,
-  barberGoes: boolean,
-): FreeTime | undefined {
-  const { start } = spanOf(booking);
-  const wanted = { start, minutes: minutesLong(booking), exceptId: booking.id };
-  const barbers = barberGoes
-    ? bookableBarbers(book)
-        .map(({ id }) => id)
-        .filter((id) => id !== booking.memberId)
-    : [booking.memberId];
-  return barbers
-    .flatMap((memberId) => nearestFree(book, { ...wanted, memberId }, now, 1))
-    .sort((a, b) => Math.abs(a.start - start) - Math.abs(b.start - start))[0];
+  barberLeaving: boolean,
+): Destination[] {
+  const span = spanOf(booking);
+  const others = bookableBarbers(book).filter(
+    ({ id }) => id !== booking.memberId,
+  );
+  const free = others
+    .filter((member) => !slotProblem(diaryOf(book, member, span), span))
+    .map(({ id }) => ({ memberId: id, start: span.start }));
+  const otherIds = others.map(({ id }) => id);
+  return [
+    ...(free.length ? free : nearestWith(book, booking, otherIds, now)),
+    ...nearestWith(book, booking, barberLeaving ? [] : [booking.memberId], now),
+  ];
 }

@@ -32,6 +32,12 @@ async function copy(message: string): Promise<boolean> {
   return setStringAsync(message).catch(() => false);
 }
 
+async function copyAsWell(message: string): Promise<boolean> {
+  const done = await copy(message);
+  if (done) toast(t('texts.noPhoneCopied'));
+  return done;
+}
+
 async function handOver(
   { phone, message }: ClientText,
   channel: Channel,
@@ -41,9 +47,7 @@ async function handOver(
     toastError(t('texts.copyFailed'));
     return 'unavailable';
   }
-  if (!phone) {
-    void copy(message).then((done) => done && toast(t('texts.noPhoneCopied')));
-  } else if (channel === 'sms') {
+  if (phone && channel === 'sms') {
     const outcome = await openSms(phone, message);
     if (outcome !== 'unavailable') return outcome;
   }
@@ -55,6 +59,8 @@ async function deliver(request: TextRequest, wanted?: Channel): Promise<void> {
   const text = book && composeText(book, request);
   if (!text) return;
   const channel = wanted ?? (useTexts.getState().alwaysSms ? 'sms' : 'share');
+  // Not awaited: a browser shares only straight after a tap.
+  const copied = !text.phone && channel !== 'copy' && copyAsWell(text.message);
   const outcome = await handOver(text, channel);
   if (outcome === 'unavailable') useTexts.setState({ shown: request });
   if (outcome === 'unavailable' || outcome === 'cancelled') return;
@@ -67,7 +73,8 @@ async function deliver(request: TextRequest, wanted?: Channel): Promise<void> {
     label: t('texts.notSent'),
     onPress: () => void requeueTexts([requestOf(text)]),
   };
-  toast(t(channel === 'copy' ? 'texts.copied' : 'texts.shared'), {
+  const left = (await copied) ? 'texts.sharedAndCopied' : 'texts.shared';
+  toast(t(channel === 'copy' ? 'texts.copied' : left), {
     action: text.kind === 'reminder' ? undefined : notSent,
   });
 }

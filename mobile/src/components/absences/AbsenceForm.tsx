@@ -21,7 +21,7 @@ interface Props {
 
 export function AbsenceForm({ absence, hints }: Props): ReactElement {
   const owner = useIsOwner();
-  const { control, affected, submit, remove } = useAbsenceForm(absence, hints);
+  const { control, effect, submit, remove } = useAbsenceForm(absence, hints);
   return (
     <Screen
       back
@@ -35,11 +35,7 @@ export function AbsenceForm({ absence, hints }: Props): ReactElement {
           />
         )
       }
-      summary={{
-        label: affected
-          ? t('absences.toSort', { count: affected })
-          : t('absences.noneToSort'),
-      }}
+      summary={{ label: effect }}
       footer={<Button label={t('common.save')} onPress={submit} />}
     >
       {owner && <WhoField control={control} />}

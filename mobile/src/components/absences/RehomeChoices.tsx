@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/src/components/common/Chip';
 import { SPACE } from '@/src/constants/theme';
-import { useBook } from '@/src/hooks/useBook';
+import { useFocusedBook } from '@/src/hooks/useFocusedBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useNow } from '@/src/hooks/useNow';
 import { t } from '@/src/i18n';
-import { barbersFreeFor, nearestHome } from '@/src/lib/affected';
+import { homesFor } from '@/src/lib/affected';
 import { barberName } from '@/src/lib/lookups';
 import { moveChange, type Destination } from '@/src/lib/moves';
 import { saveOrExplain } from '@/src/services/appointments';
@@ -21,22 +21,34 @@ interface Props {
 
 /** Where the booking could go instead. The new text queues up rather than opens. */
 export function RehomeChoices({ booking, barberLeaving }: Props): ReactElement {
-  const book = useBook((whole) => whole);
+  const book = useFocusedBook();
   const format = useFormat();
   const now = useNow();
-  const goes = barberLeaving || !book.members.get(booking.memberId)?.active;
-  const free = barbersFreeFor(book, booking);
-  const nearest =
-    goes && free.length ? undefined : nearestHome(book, booking, now, goes);
-  const move = (to: Destination): void =>
-    void saveOrExplain([moveChange(booking, to)]);
-  const dateOf = ({ start, memberId }: Destination): string =>
-    goes
-      ? t('absences.affected.withBarber', {
-          when: format.date(start),
-          barber: barberName(book, memberId),
-        })
-      : format.date(start);
+
+  const wordsFor = ({ start, memberId }: Destination) => {
+    const barber = barberName(book, memberId);
+    if (start === Date.parse(booking.start)) {
+      return {
+        label: barber,
+        detail: t('absences.affected.sameTime'),
+        'aria-label': t('absences.affected.giveTo', { barber }),
+      };
+    }
+    const label = format.time(start);
+    const sameDay = format.dayOf(start) === format.dayOf(booking.start);
+    const when = sameDay ? t('absences.affected.sameDay') : format.date(start);
+    const detail =
+      memberId === booking.memberId
+        ? when
+        : t('absences.affected.withBarber', { when, barber });
+    return {
+      label,
+      detail,
+      'aria-label': t('absences.affected.moveTo', {
+        when: `${label}, ${detail}`,
+      }),
+    };
+  };
 
   return (
     <ScrollView
@@ -46,29 +58,17 @@ export function RehomeChoices({ booking, barberLeaving }: Props): ReactElement {
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
-      {free.map(({ id, displayName }) => (
+      {homesFor(book, booking, now, barberLeaving).map((home) => (
         <Chip
-          key={id}
-          label={displayName}
-          detail={t('absences.affected.sameTime')}
-          aria-label={t('absences.affected.giveTo', { barber: displayName })}
-          onPress={() =>
-            move({ memberId: id, start: Date.parse(booking.start) })
-          }
+          key={home.memberId}
+          {...wordsFor(home)}
+          onPress={() => void saveOrExplain([moveChange(booking, home)])}
+          style={styles.chip}
         />
       ))}
-      {nearest && (
-        <Chip
-          label={format.time(nearest.start)}
-          detail={dateOf(nearest)}
-          aria-label={t('absences.affected.moveTo', {
-            when: `${format.time(nearest.start)}, ${dateOf(nearest)}`,
-          })}
-          onPress={() => move(nearest)}
-        />
-      )}
       <Chip
         label={t('absences.affected.otherTime')}
+        style={styles.chip}
         onPress={() =>
           router.push({ pathname: '/reschedule', params: { id: booking.id } })
         }
@@ -79,5 +79,6 @@ export function RehomeChoices({ booking, barberLeaving }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACE.lg },
+  chip: { paddingHorizontal: SPACE.md },
   chips: { gap: 6, minHeight: 48, paddingHorizontal: SPACE.lg },
 });

@@ -36,6 +36,8 @@ export function AppointmentDetail({ booking, reminding }: Props): ReactElement {
   );
   // The lower cards follow a frame later, so that the tap is answered first.
   const settled = useDeferredValue(true, false);
+  const done = booking.status === 'completed';
+  const bill = <BillCard booking={booking} unpaid={unpaid} />;
   const edit = (): void =>
     router.navigate({ pathname: '/book', params: { edit: booking.id } });
 
@@ -61,12 +63,13 @@ export function AppointmentDetail({ booking, reminding }: Props): ReactElement {
       {reminding && <ReminderCard booking={booking} />}
       <AppointmentHero booking={booking} />
       <Warnings booking={booking} />
+      {done && bill}
       <StepGrid others={others} take={take} />
       {settled && (
         <>
           <NotesCard booking={booking} />
           <TextStatusCard booking={booking} />
-          <BillCard booking={booking} unpaid={unpaid} />
+          {!done && bill}
         </>
       )}
       {cancelling && isAwaited(booking.status) && (

@@ -1,7 +1,7 @@
 import { minutesLong } from '@barbershop/rules/appointments';
 import type { Appointment } from '@barbershop/rules/records';
 import { followingVisits } from '@barbershop/rules/series';
-import { isAwaited, showsConflict } from '@barbershop/rules/status';
+import { isAwaited, isFinal, showsConflict } from '@barbershop/rules/status';
 import { MINUTE, daysBetween, spanOf } from '@barbershop/rules/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
@@ -9,14 +9,15 @@ import { Badge } from '@/src/components/common/Badge';
 import { Row } from '@/src/components/common/Row';
 import { StatusBadge } from '@/src/components/common/StatusBadge';
 import { Text } from '@/src/components/common/Text';
-import { RADIUS, SPACE } from '@/src/constants/theme';
+import { LIGHT, RADIUS, SPACE } from '@/src/constants/theme';
 import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useNow } from '@/src/hooks/useNow';
-import { useTheme } from '@/src/hooks/useTheme';
+import { ThemeContext, useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
 import type { Format } from '@/src/lib/format';
 import { barberName, serviceNames } from '@/src/lib/lookups';
+import { priceOf } from '@/src/lib/booking/wording';
 import { HeroFact } from './HeroFact';
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
@@ -50,10 +51,21 @@ export function AppointmentHero({
         <Text variant="label" color="onHeroSoft">
           {dayInWords(booking.start, now, format)}
         </Text>
-        <Row gap={SPACE.xs} wrap>
-          {showsConflict(booking) && <StatusBadge status="conflict" />}
-          <StatusBadge status={booking.status} />
-        </Row>
+        {/* The card is dark in both themes, and pale badges stand out on it. */}
+        <ThemeContext value={LIGHT}>
+          <Row gap={SPACE.xs} wrap style={styles.badges}>
+            {late && (
+              <Badge
+                tone="warn"
+                label={t('appointment.late', {
+                  count: Math.ceil((now - start) / MINUTE),
+                })}
+              />
+            )}
+            {showsConflict(booking) && <StatusBadge status="conflict" />}
+            <StatusBadge status={booking.status} />
+          </Row>
+        </ThemeContext>
       </Row>
       <Text
         variant={width >= ROOMY && times.length < 15 ? 'display' : 'title'}
@@ -66,7 +78,7 @@ export function AppointmentHero({
         {serviceNames(book, booking.serviceIds)}
       </Text>
       <View style={[styles.rule, { backgroundColor: colors.onHeroSoft }]} />
-      <Row wrap style={styles.facts}>
+      <View style={styles.facts}>
         <HeroFact
           label={t('appointment.barber')}
           value={barberName(book, booking.memberId)}
@@ -75,6 +87,12 @@ export function AppointmentHero({
           label={t('appointment.length')}
           value={t('appointment.minutes', { count: minutesLong(booking) })}
         />
+        {!isFinal(booking.status) && (
+          <HeroFact
+            label={t('appointment.price')}
+            value={priceOf(book, booking.serviceIds)}
+          />
+        )}
         {!!booking.seriesId && (
           <HeroFact
             label={t('appointment.standing')}
@@ -85,15 +103,7 @@ export function AppointmentHero({
             }
           />
         )}
-        {late && (
-          <Badge
-            tone="warn"
-            label={t('appointment.late', {
-              count: Math.ceil((now - start) / MINUTE),
-            })}
-          />
-        )}
-      </Row>
+      </View>
     </View>
   );
 }
@@ -107,5 +117,11 @@ const styles = StyleSheet.create({
   },
   struck: { textDecorationLine: 'line-through' },
   rule: { height: 1, marginVertical: 10, opacity: 0.22 },
-  facts: { columnGap: SPACE.xl },
+  badges: { flexShrink: 1 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACE.sm,
+    columnGap: SPACE.lg,
+  },
 });

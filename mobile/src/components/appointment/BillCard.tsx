@@ -1,5 +1,6 @@
-import { negate, sumAmounts } from '@barbershop/rules/money';
+import { negate } from '@barbershop/rules/money';
 import type { Appointment, Payment } from '@barbershop/rules/records';
+import { isFinal } from '@barbershop/rules/status';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner } from '@/src/components/common/Banner';
@@ -7,7 +8,9 @@ import { Card } from '@/src/components/common/Card';
 import { Section } from '@/src/components/common/Section';
 import { useReceipt } from '@/src/hooks/appointment/useReceipt';
 import { useBook } from '@/src/hooks/useBook';
+import { useFormat } from '@/src/hooks/useFormat';
 import { t } from '@/src/i18n';
+import { priceOf } from '@/src/lib/booking/wording';
 import { BillLines } from './BillLines';
 import { RatingLine } from './RatingLine';
 
@@ -24,11 +27,12 @@ const paidLines = ({ items, discount, tip }: Payment) => [
   ].filter(({ price }) => Number(price) !== 0),
 ];
 
-/** What was paid; until then, the services at today's prices. */
+/** What was paid; until then, what makes up the price. */
 export function BillCard({ booking, unpaid }: Props): ReactElement | null {
   const { payment, rating, outOfReach } = useReceipt(booking);
+  const format = useFormat();
   const offered = useBook((book) => book.services);
-  const currency = useBook((book) => book.shop.currency);
+  const total = useBook((book) => priceOf(book, booking.serviceIds));
   if (payment) {
     return (
       <Section title={t('appointment.payment')}>
@@ -36,7 +40,7 @@ export function BillCard({ booking, unpaid }: Props): ReactElement | null {
           <BillLines
             lines={paidLines(payment)}
             totalLabel={t(`appointment.paid.${payment.method}`)}
-            total={payment.total}
+            total={format.money(payment.total)}
           />
           {rating && <RatingLine rating={rating} />}
         </Card>
@@ -47,9 +51,9 @@ export function BillCard({ booking, unpaid }: Props): ReactElement | null {
     return (
       <Banner wrap tone="neutral" text={t('appointment.paymentOffline')} />
     );
-  if (booking.status === 'completed' && !unpaid) return null;
+  const itemised = !isFinal(booking.status) && booking.serviceIds.length > 1;
+  if (!itemised && !unpaid) return null;
   const services = booking.serviceIds.flatMap((id) => offered.get(id) ?? []);
-  const prices = services.map(({ price }) => price);
   return (
     <Section title={t('appointment.services')}>
       <Card>
@@ -57,7 +61,7 @@ export function BillCard({ booking, unpaid }: Props): ReactElement | null {
         <BillLines
           lines={services}
           totalLabel={t('appointment.total')}
-          total={sumAmounts(prices, currency)}
+          total={total}
         />
         {rating && <RatingLine rating={rating} />}
       </Card>

@@ -10,7 +10,8 @@ import { useTheme } from '@/src/hooks/useTheme';
 interface Props {
   lines: { name: string; price: Amount }[];
   totalLabel: string;
-  total: Amount;
+  /** Already in words. */
+  total: string;
 }
 
 export function BillLines({ lines, totalLabel, total }: Props): ReactElement {
@@ -31,7 +32,7 @@ export function BillLines({ lines, totalLabel, total }: Props): ReactElement {
       <Row spread wrap style={[styles.total, { borderColor: colors.line }]}>
         <Text variant="strong">{totalLabel}</Text>
         <Text variant="heading" tabular>
-          {money(total)}
+          {total}
         </Text>
       </Row>
     </View>

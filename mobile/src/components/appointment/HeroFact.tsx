@@ -20,4 +20,6 @@ export function HeroFact({ label, value }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fact: { flexShrink: 1, gap: 2 } });
+const styles = StyleSheet.create({
+  fact: { flexGrow: 1, flexShrink: 1, gap: 2 },
+});

@@ -7,10 +7,13 @@ import { Badge } from '@/src/components/common/Badge';
 import { Banner } from '@/src/components/common/Banner';
 import { Section } from '@/src/components/common/Section';
 import { MessageBubble } from '@/src/components/texts/MessageBubble';
+import { TextLink } from '@/src/components/texts/TextLink';
 import { useLastShared } from '@/src/hooks/texts/useLastShared';
 import { useBook } from '@/src/hooks/useBook';
 import { t } from '@/src/i18n';
-import { composeText } from '@/src/lib/owed-texts';
+import { composeText, type TextRequest } from '@/src/lib/owed-texts';
+import { sendText } from '@/src/services/texts';
+import { useTexts } from '@/src/store/useTexts';
 
 /** A notification can be older than the booking's last change, so it is judged afresh. */
 export function ReminderCard({
@@ -18,11 +21,13 @@ export function ReminderCard({
 }: {
   booking: Appointment;
 }): ReactElement | null {
-  const message = useBook(
-    (book) =>
-      composeText(book, { kind: 'reminder', appointmentIds: [id] })?.message,
+  const request: TextRequest = { kind: 'reminder', appointmentIds: [id] };
+  const text = composeText(
+    useBook((whole) => whole),
+    request,
   );
-  const shared = useLastShared()?.message === message;
+  const shared = useLastShared()?.message === text?.message;
+  const alwaysSms = useTexts((state) => state.alwaysSms);
   if (!isAwaited(status)) {
     return (
       <Banner
@@ -33,21 +38,29 @@ export function ReminderCard({
       />
     );
   }
-  if (!message) return null;
+  if (!text) return null;
   return (
     <Section
       title={t('texts.titles.reminder')}
       action={
-        shared && (
+        shared ? (
           <Badge
             tone="good"
             icon={Check}
             label={t('appointment.text.reminderShared')}
           />
+        ) : (
+          !!text.phone &&
+          !alwaysSms && (
+            <TextLink
+              label={t('texts.bySms')}
+              onPress={() => sendText(request, 'sms')}
+            />
+          )
         )
       }
     >
-      <MessageBubble message={message} />
+      <MessageBubble message={text.message} />
     </Section>
   );
 }

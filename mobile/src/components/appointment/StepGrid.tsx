@@ -4,6 +4,8 @@ import type { StepControls } from '@/src/hooks/appointment/useSteps';
 import { t } from '@/src/i18n';
 import { StepTile } from './StepTile';
 
+const COLUMNS = 3;
+
 export function StepGrid({
   others,
   take,
@@ -11,10 +13,11 @@ export function StepGrid({
   if (!others.length) return null;
   return (
     <Row wrap role="group" aria-label={t('appointment.actions')}>
-      {others.map((offer) => (
+      {others.map((offer, index) => (
         <StepTile
           key={offer.step}
           {...offer}
+          slim={index === others.length - 1 && index % COLUMNS === 0}
           onPress={() => take(offer.step)}
         />
       ))}

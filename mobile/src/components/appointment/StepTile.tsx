@@ -8,14 +8,16 @@ import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
 import { STEP_ICONS } from './step-icons';
 
+interface Props extends Offer {
+  /** It has a row to itself. */
+  slim: boolean;
+  onPress: () => void;
+}
+
 const LEAST_WIDTH = 88;
 
 /** One that is not allowed stays pressable, so that it can say why. */
-export function StepTile({
-  step,
-  notYet,
-  onPress,
-}: Offer & { onPress: () => void }): ReactElement {
+export function StepTile({ step, notYet, slim, onPress }: Props): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const Icon = STEP_ICONS[step];
@@ -31,9 +33,13 @@ export function StepTile({
         },
       ]}
     >
-      <Tap accessibilityHint={notYet} onPress={onPress} style={styles.target}>
+      <Tap
+        accessibilityHint={notYet}
+        onPress={onPress}
+        style={[styles.target, slim && styles.slim]}
+      >
         <Icon size={20} color={colors[ink]} />
-        <Text variant="smallStrong" color={ink} center>
+        <Text variant={slim ? 'strong' : 'smallStrong'} color={ink} center>
           {t(`appointment.steps.${step}`)}
         </Text>
       </Tap>
@@ -51,20 +57,20 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '30%',
     alignSelf: 'stretch',
-    minHeight: 66,
     borderWidth: 1,
     borderRadius: RADIUS.field,
   },
   target: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACE.xs,
-    padding: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 10,
   },
+  slim: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.sm },
   reason: {
-    marginTop: -SPACE.xs,
-    paddingBottom: SPACE.xs,
+    marginTop: -10,
+    paddingBottom: SPACE.sm,
     pointerEvents: 'none',
   },
 });

@@ -63,12 +63,14 @@ export function TemplateField({ control, name, label }: Props): ReactElement {
       />
       <Section title={t('texts.templates.insert')}>
         <Row wrap gap={6}>
-          {PLACEHOLDERS.map((known) => `{${known}}`).map((placeholder) => (
+          {PLACEHOLDERS.map((known) => (
             <Chip
-              key={placeholder}
-              label={placeholder}
-              aria-label={t('texts.templates.insertOne', { placeholder })}
-              onPress={() => insert(placeholder)}
+              key={known}
+              label={known}
+              aria-label={t('texts.templates.insertOne', {
+                placeholder: `{${known}}`,
+              })}
+              onPress={() => insert(`{${known}}`)}
               style={styles.chip}
             />
           ))}

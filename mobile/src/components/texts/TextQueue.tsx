@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '@/src/components/common/Card';
 import { Section } from '@/src/components/common/Section';
 import { SPACE } from '@/src/constants/theme';
 import { t } from '@/src/i18n';
 import type { OwedText } from '@/src/lib/owed-texts';
+import { AlwaysSmsToggle } from './AlwaysSmsToggle';
 import { NextText } from './NextText';
 import { QueuedText } from './QueuedText';
 import { TextLink } from './TextLink';
@@ -24,6 +26,11 @@ export function TextQueue({ next, later, onSkip }: Props): ReactElement {
       renderItem={({ item }) => (
         <QueuedText text={item} onSkip={() => onSkip([item])} />
       )}
+      ListFooterComponent={
+        <Card style={styles.foot}>
+          <AlwaysSmsToggle />
+        </Card>
+      }
       ListHeaderComponent={
         <View style={styles.head}>
           <NextText text={next} />
@@ -47,6 +54,7 @@ export function TextQueue({ next, later, onSkip }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  foot: { margin: SPACE.lg },
   head: {
     gap: SPACE.lg,
     paddingHorizontal: SPACE.lg,

@@ -44,7 +44,8 @@ export type AbsenceHints = Partial<
 
 interface AbsenceForm {
   control: Control<AbsenceValues>;
-  affected: number;
+  /** What saving would do, in a line. */
+  effect: string;
   submit: () => void;
   remove: () => void;
 }
@@ -61,6 +62,9 @@ function atPeriod(error: unknown): never {
     ? invalid(error.message, 'period')
     : error;
 }
+
+const effectOn = (count: number): string =>
+  count ? t('absences.toSort', { count }) : t('absences.noneToSort');
 
 function startHint(start: string | undefined): number | undefined {
   const at = new Date(Number(start));
@@ -112,6 +116,7 @@ export function useAbsenceForm(
     name: ['memberId', 'period'],
   });
   const span = spanOfPeriod(period, zone);
+  const affected = bookingsDuring(book, useNow(), { memberId, ...span });
   useHoldTexts();
 
   const store = async ({ label }: AbsenceValues): Promise<void> => {
@@ -126,7 +131,8 @@ export function useAbsenceForm(
           },
         }
       : { create: { memberId, label, ...times } };
-    await save([{ table: 'absences', id, ...fields }]).catch(atPeriod);
+    if (dirty || !opened)
+      await save([{ table: 'absences', id, ...fields }]).catch(atPeriod);
     haptics.success();
     const params = { absenceId: id };
     if (affectedBookings(currentBook(), now(), params).length)
@@ -137,7 +143,10 @@ export function useAbsenceForm(
 
   return {
     control,
-    affected: bookingsDuring(book, useNow(), { memberId, ...span }).length,
+    effect:
+      span.end > span.start
+        ? effectOn(affected.length)
+        : t('absences.backwards'),
     submit: submit(store),
     remove: () =>
       void (opened && deleteAbsence(opened).then(() => leave(), toastError)),

@@ -1,6 +1,6 @@
 import type { Absence, Member } from '@barbershop/rules/records';
 import { iso } from '@barbershop/rules/time';
-import { useBook } from '@/src/hooks/useBook';
+import { useFocusedBook } from '@/src/hooks/useFocusedBook';
 import { useNow } from '@/src/hooks/useNow';
 import { t } from '@/src/i18n';
 import { affectedBookings } from '@/src/lib/affected';
@@ -30,7 +30,7 @@ async function reportSick(barbers: Member[]): Promise<void> {
 }
 
 export function useAbsences(): Absences {
-  const book = useBook((whole) => whole);
+  const book = useFocusedBook();
   const now = useNow();
   const all = [...book.absences.values()]
     .filter(({ memberId }) => !memberId || book.members.get(memberId)?.active)

@@ -1,6 +1,6 @@
 import type { Appointment } from '@barbershop/rules/records';
 import { useState } from 'react';
-import { useBook } from '@/src/hooks/useBook';
+import { useFocusedBook } from '@/src/hooks/useFocusedBook';
 import { useNow } from '@/src/hooks/useNow';
 import { t } from '@/src/i18n';
 import { affectedBookings, type AffectedFilter } from '@/src/lib/affected';
@@ -39,7 +39,7 @@ async function cancelAll(bookings: Appointment[]): Promise<void> {
 
 /** A settled booking keeps its place, so that the list never moves under a thumb. */
 export function useAffected(filter: AffectedFilter): Affected {
-  const book = useBook((whole) => whole);
+  const book = useFocusedBook();
   const now = useNow();
   const stranded = affectedBookings(book, now, filter);
   const [listed, setListed] = useState(stranded);

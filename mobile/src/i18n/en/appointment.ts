@@ -5,6 +5,7 @@ export const appointment = {
   yesterday: 'Yesterday',
   barber: 'Barber',
   length: 'Length',
+  price: 'Price',
   minutes: '{{count}} min',
   late: '{{count}} min late',
   standing: 'Standing',
