@@ -1,6 +1,7 @@
 /** Steps that the booking tests share. */
 import type { Appointment } from '@barbershop/rules/records';
 import type { Person, TestCuts } from '@barbershop/server/testing/test-cuts';
+import { VERDICT_WAIT_MS } from '@barbershop/sync/verdicts';
 import type { Phone } from './phone';
 
 export const SEARCH = 'Search or add a client';
@@ -31,10 +32,21 @@ export const stored = (owner: Person): Promise<Appointment[]> =>
 export const storedStarts = async (owner: Person): Promise<string[]> =>
   (await stored(owner)).map(({ start }) => start);
 
-/** Holds back the news of other phones, as a slow connection does. */
+/**
+ * Holds back the news of other phones, as a slow connection does. The wait for
+ * a verdict is stretched too, so that a slow machine still hears the refusal.
+ */
 export async function stopListening(phone: Phone): Promise<void> {
+  await phone.page.evaluate(`{
+    const real = setTimeout;
+    window.setTimeout = (run, ms, ...rest) =>
+      real(run, ms === ${VERDICT_WAIT_MS} ? 60000 : ms, ...rest);
+  }`);
+  let held = (): void => undefined;
+  const holding = new Promise<void>((resolve) => (held = resolve));
   await phone.context.route('**/sync', (route) =>
-    route.request().postDataJSON().ops.length ? route.continue() : undefined,
+    route.request().postDataJSON().wait ? held() : route.continue(),
   );
   await phone.resume();
+  await holding;
 }

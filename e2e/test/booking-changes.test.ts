@@ -87,13 +87,11 @@ describe('Edit', () => {
     const start = instant('2027-02-09 12:00');
     await olga.patch(`/appointments/${booking.id}`, { start });
     await phone.tap('Save');
-    await expect
-      .poll(current)
-      .toMatchObject({
-        notes: 'Low taper',
-        start,
-        end: instant('2027-02-09 12:30'),
-      });
+    await expect.poll(current).toMatchObject({
+      notes: 'Low taper',
+      start,
+      end: instant('2027-02-09 12:30'),
+    });
     await phone.see('Low taper');
     expect(phone.shares).toEqual([]);
   });
@@ -205,7 +203,7 @@ describe('Find a time', () => {
     );
     expect(await phone.axe()).toEqual([]);
 
-    await phone.tap('Tue 2 Mar, 17:30 with Dee');
+    await phone.tap('Tue 2 Mar, 17:30, Dee');
     await phone.tap(/^Ben/);
     await phone.tap('Save');
     await expect

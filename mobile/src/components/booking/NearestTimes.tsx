@@ -1,11 +1,10 @@
 import type { FreeTime } from '@barbershop/rules/free-times';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip } from '@/src/components/common/Chip';
 import { Row } from '@/src/components/common/Row';
-import { SPACE } from '@/src/constants/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import { t } from '@/src/i18n';
+import { TimeChip } from './TimeChip';
 
 interface Props {
   times: FreeTime[];
@@ -20,11 +19,11 @@ export function NearestTimes({ times, onPick }: Props): ReactElement {
       {[...times]
         .sort((a, b) => a.start - b.start)
         .map((time) => (
-          <Chip
+          <TimeChip
             key={`${time.memberId}/${time.start}`}
-            label={format.time(time.start)}
-            detail={format.date(time.start, 'EEE d')}
-            aria-label={`${format.date(time.start)}, ${format.time(time.start)}`}
+            showDate
+            date={format.date(time.start)}
+            time={format.time(time.start)}
             onPress={() => onPick(time)}
             style={styles.chip}
           />
@@ -34,5 +33,5 @@ export function NearestTimes({ times, onPick }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  chip: { flexGrow: 1 },
 });

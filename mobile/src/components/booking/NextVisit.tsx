@@ -6,6 +6,7 @@ import { Banner } from '@/src/components/common/Banner';
 import { Chip } from '@/src/components/common/Chip';
 import { HeroCard } from '@/src/components/common/HeroCard';
 import { Row } from '@/src/components/common/Row';
+import { Text } from '@/src/components/common/Text';
 import { SPACE } from '@/src/constants/theme';
 import type { BookingForm } from '@/src/hooks/booking/useBookingForm';
 import { useNow } from '@/src/hooks/useNow';
@@ -63,11 +64,7 @@ export function NextVisit({ form, after }: Props): ReactElement {
             key={count}
             role="radio"
             label={String(count)}
-            detail={
-              count === usualWeeks
-                ? t('booking.again.usual')
-                : t('booking.again.unit', { count })
-            }
+            detail={t('booking.again.unit', { count })}
             aria-label={t('booking.again.in', { count })}
             selected={count === weeksAhead}
             onPress={() => pick(count)}
@@ -75,6 +72,11 @@ export function NextVisit({ form, after }: Props): ReactElement {
           />
         ))}
       </Row>
+      {!!usualWeeks && (
+        <Text color="soft" center style={styles.usual}>
+          {t('booking.again.usual', { count: usualWeeks })}
+        </Text>
+      )}
       {wanted !== start && (
         <Banner
           wrap
@@ -91,5 +93,6 @@ export function NextVisit({ form, after }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { paddingVertical: SPACE.lg },
+  usual: { marginTop: -SPACE.sm },
   weeks: { flexGrow: 1, paddingHorizontal: 0 },
 });

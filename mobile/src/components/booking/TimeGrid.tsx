@@ -1,14 +1,13 @@
 import type { FreeTime } from '@barbershop/rules/free-times';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip } from '@/src/components/common/Chip';
 import { Row } from '@/src/components/common/Row';
 import { useTimeColumns } from '@/src/hooks/booking/useTimeColumns';
 import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
-import { t } from '@/src/i18n';
 import { barberName } from '@/src/lib/lookups';
 import type { Destination } from '@/src/lib/moves';
+import { TimeChip } from './TimeChip';
 
 /** Around each time, as a percentage of the row. */
 const MARGIN = 0.8;
@@ -32,33 +31,22 @@ export function TimeGrid({
   const width = `${100 / useTimeColumns() - 2 * MARGIN - 0.05}%` as const;
   return (
     <Row wrap gap={0} style={styles.grid}>
-      {times.map(({ memberId, start }) => {
-        const when = `${format.date(start)}, ${format.time(start)}`;
-        const barber = showBarber
-          ? barberName({ members }, memberId)
-          : undefined;
-        return (
-          <Chip
-            key={start}
-            label={format.time(start)}
-            detail={barber}
-            aria-label={
-              barber ? t('booking.withBarber', { when, barber }) : when
-            }
-            {...(chosen !== undefined && {
-              role: 'radio',
-              selected: start === chosen,
-            })}
-            onPress={() => onPick({ memberId, start })}
-            style={[styles.chip, { width }]}
-          />
-        );
-      })}
+      {times.map(({ memberId, start }) => (
+        <TimeChip
+          key={start}
+          date={format.date(start)}
+          time={format.time(start)}
+          barber={showBarber ? barberName({ members }, memberId) : undefined}
+          selected={chosen === undefined ? undefined : start === chosen}
+          onPress={() => onPick({ memberId, start })}
+          style={[styles.chip, { width }]}
+        />
+      ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch', margin: `-${MARGIN}%` },
-  chip: { margin: `${MARGIN}%`, paddingHorizontal: 0 },
+  chip: { margin: `${MARGIN}%` },
 });

@@ -111,7 +111,8 @@ export const booking = {
     in_other: 'In {{count}} weeks',
     unit_one: 'week',
     unit_other: 'weeks',
-    usual: 'usual',
+    usual_one: 'Usually comes every week',
+    usual_other: 'Usually comes every {{count}} weeks',
     next: 'Next visit',
     nearestInstead:
       '{{date}} at {{time}} is not free. This is the nearest time.',
