@@ -14,7 +14,9 @@ export async function contactSheet(page: Page, path: string): Promise<void> {
   }
   await page.setViewportSize(original);
 
-  const sheet = await (page.context().browser() as Browser).newPage();
+  const sheet = await (page.context().browser() as Browser).newPage({
+    viewport: { width: 1600, height: 900 },
+  });
   await sheet.setContent(
     `<body style="display:flex;gap:12px;align-items:start;width:max-content;margin:0;padding:12px;background:#888">${images.join('')}`,
   );

@@ -28,6 +28,9 @@ const webApp: FastifyPluginAsync<{ root: string }> = async (app, { root }) => {
     dotfiles: 'allow',
     preCompressed: true,
     cacheControl: false,
+    // Both rest on a file's date, which some installers give to every release.
+    etag: false,
+    lastModified: false,
     setHeaders(response, path) {
       const forever = 'public, max-age=31536000, immutable';
       response.setHeader(
