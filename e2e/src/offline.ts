@@ -22,6 +22,10 @@ export async function goOnline(phone: Phone): Promise<void> {
   await phone.seeNo(/^Offline – /);
 }
 
+/** Waits for the client's block on the Agenda. */
+export const seeBlock = (phone: Phone, client: string): Promise<void> =>
+  phone.control(new RegExp(`^${client}, \\d`)).waitFor();
+
 /** From the Agenda: a free slot, a known client, Save. */
 export async function bookSlot(
   phone: Phone,

@@ -1,10 +1,13 @@
 /** Which bookings call for a reminder, and when. */
 import { reminderTime } from '@barbershop/rules/appointments';
+import { LIMITS } from '@barbershop/rules/limits';
 import type { Appointment, NotificationKind } from '@barbershop/rules/records';
 import { SOON_LEAD, isAwaited } from '@barbershop/rules/status';
-import { iso } from '@barbershop/rules/time';
+import { DAY, HOUR, iso } from '@barbershop/rules/time';
 import type { Book } from '@barbershop/sync/book';
 import { byStart } from '@/src/lib/lookups';
+
+const YEAR = 366 * DAY;
 
 export type ReminderBook = Pick<
   Book,
@@ -30,12 +33,17 @@ export const alertTime = (
       );
 
 /** The bookings still to come that get reminders, in no order. */
-export function remindable(book: ReminderBook, now: number): Appointment[] {
-  const from = iso(now);
+export function remindable(
+  book: ReminderBook,
+  now: number,
+  within = YEAR,
+): Appointment[] {
+  const [from, to] = [iso(now), iso(now + within)];
   const found: Appointment[] = [];
   for (const booking of book.appointments.values()) {
     if (
       booking.start > from &&
+      booking.start <= to &&
       isAwaited(booking.status) &&
       !booking.conflict &&
       book.members.get(booking.memberId)?.active &&
@@ -53,7 +61,7 @@ export const remindersDue = (
   now: number,
   done: readonly string[],
 ): Appointment[] =>
-  remindable(book, now)
+  remindable(book, now, LIMITS.leadHours.max * HOUR)
     .filter(
       (booking) =>
         (booking.reminderSent || alertTime(book, booking, 'reminder') <= now) &&

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Button } from '@/src/components/common/Button';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { Screen } from '@/src/components/common/Screen';
@@ -10,6 +10,7 @@ import { useBook } from '@/src/hooks/useBook';
 import { t } from '@/src/i18n';
 import { conflictsIn } from '@/src/lib/conflicts';
 import { goBack } from '@/src/lib/navigation';
+import { dismissToast } from '@/src/lib/toast';
 
 export function ConflictsScreen(): ReactElement {
   const conflicts = useBook((book) => conflictsIn(book.appointments));
@@ -18,6 +19,8 @@ export function ConflictsScreen(): ReactElement {
   const leave = (): void => {
     if (navigation.isFocused()) goBack();
   };
+  // The toast about it would only cover the list.
+  useEffect(dismissToast, []);
   const count = conflicts.length;
   return (
     <Screen back title={t('offline.conflicts.title', { count })}>

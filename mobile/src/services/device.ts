@@ -41,8 +41,15 @@ export const device = new Device(
   },
 );
 
+let listensWhileHidden = false;
+
+/** Holds the long poll in the background too, where nothing else can bring news. */
+export function listenWhileHidden(wanted: boolean): void {
+  listensWhileHidden = wanted;
+}
+
 AppState.addEventListener('change', (state) =>
-  device.engine?.pacer.setActive(state !== 'background'),
+  device.engine?.pacer.setActive(state !== 'background' || listensWhileHidden),
 );
 
 export async function startDevice(): Promise<void> {

@@ -5,8 +5,8 @@ import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { t } from '@/src/i18n';
 import { appointmentHref } from '@/src/lib/appointment-href';
-import { toast } from '@/src/lib/toast';
-import { device } from '@/src/services/device';
+import { toast, useToast } from '@/src/lib/toast';
+import { device, listenWhileHidden } from '@/src/services/device';
 import { Announcer } from '@/src/services/push/announcer';
 import type { PushPayload } from '@/src/services/push/gateway';
 import { notifier } from '@/src/services/push/notifier';
@@ -20,11 +20,13 @@ export function openReminder({ appointmentId }: PushPayload): void {
   router.push(appointmentHref(appointmentId, { text: 'reminder' }));
 }
 
-const announcer = new Announcer(notifier, (alert) =>
+const announcer = new Announcer(notifier, (alert) => {
+  // A refusal on screen matters more, and "Reminders due" has this one too.
+  if (useToast.getState().current?.error) return;
   toast(alert.title, {
     action: { label: t('reminders.open'), onPress: () => openReminder(alert) },
-  }),
-);
+  });
+});
 
 // Whatever the system refuses, "Reminders due" still comes from the cache.
 const ignore = (): void => undefined;
@@ -69,10 +71,15 @@ export function watchReminders(): void {
     if (kind === 'reminder') markReminded(visits.map(({ id }) => id));
   });
   notifier.onReceive(() => device.engine?.pacer.wake());
-  // Permissions change in the system's settings, while the app is away.
   AppState.addEventListener('change', (state) => {
+    // Permissions change in the system's settings, while the app is away.
     if (state === 'active') announce({ rearm: true });
   });
+  // A browser can schedule nothing, so its notifications depend on sync.
+  if (!notifier.capacity)
+    useReminders.subscribe(({ permission }) =>
+      listenWhileHidden(permission === 'granted'),
+    );
 }
 
 export async function askForNotifications(): Promise<void> {

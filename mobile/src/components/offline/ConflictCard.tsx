@@ -2,7 +2,7 @@ import type { Appointment } from '@barbershop/rules/records';
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { NearestTimes } from '@/src/components/booking/NearestTimes';
 import { Banner } from '@/src/components/common/Banner';
 import { Button } from '@/src/components/common/Button';
@@ -26,6 +26,8 @@ export function ConflictCard({ booking, onAllFixed }: Props): ReactElement {
   const { obstacle, times, moveTo } = useConflict(booking, onAllFixed);
   const client = useBook((book) => clientName(book, booking.clientId));
   const services = useBook((book) => serviceNames(book, booking.serviceIds));
+  // As many as fit on one line.
+  const room = useWindowDimensions().width < 385 ? 3 : 4;
   const format = useFormat();
   const { tints } = useTheme();
   return (
@@ -46,7 +48,10 @@ export function ConflictCard({ booking, onAllFixed }: Props): ReactElement {
                 : 'offline.conflicts.noneNear',
             )}
           </Text>
-          <NearestTimes times={times} onPick={({ start }) => moveTo(start)} />
+          <NearestTimes
+            times={times.slice(0, room)}
+            onPick={({ start }) => moveTo(start)}
+          />
         </>
       ) : (
         <>

@@ -11,9 +11,9 @@ export const offline = {
     title_one: 'Conflict',
     title_other: 'Conflicts',
     intro_one:
-      'Its time was gone when this booking reached the shop. Tap a free time to move it and text the client.',
+      'This time was taken before the booking could sync. Tap a free one to move it and text the client.',
     intro_other:
-      'Their times were gone when these bookings reached the shop. Tap a free time to move one and text the client.',
+      'These times were taken before the bookings could sync. Tap a free one to move a booking and text the client.',
     notice: 'Conflict: {{client}}, {{when}} needs a new time',
     fix: 'Fix',
     free: 'This time is free again',
