@@ -1,1 +1,3 @@
-export { AbsenceScreen as default } from '@/src/screens/AbsenceScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('AbsenceScreen');

@@ -1,1 +1,3 @@
-export { AbsencesScreen as default } from '@/src/screens/AbsencesScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('AbsencesScreen');

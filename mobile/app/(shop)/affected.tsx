@@ -1,1 +1,3 @@
-export { AffectedScreen as default } from '@/src/screens/AffectedScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('AffectedScreen');

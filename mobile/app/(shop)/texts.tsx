@@ -1,1 +1,3 @@
-export { TextsScreen as default } from '@/src/screens/TextsScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('TextsScreen');

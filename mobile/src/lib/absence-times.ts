@@ -1,6 +1,7 @@
 /** Time off as a form holds it and as a list words it, on the shop's clock. */
 import type { Day } from '@barbershop/rules/records';
 import {
+  HOUR,
   addDays,
   clockOf,
   dayOf,
@@ -71,9 +72,10 @@ export function startingAt(
     return { ...next, untilDay: addDays(next.fromDay, Math.max(days, 0)) };
   const before = spanOfPeriod(period, zone);
   // Over several days, the time of coming back has nothing to do with leaving.
-  if (days > 0 || before.end <= before.start) return next;
+  const length = before.end - before.start;
+  if (length <= 0 || (days > 0 && length > 12 * HOUR)) return next;
   const at = spanOfPeriod(next, zone).start;
-  return timedPeriod({ start: at, end: at + before.end - before.start }, zone);
+  return timedPeriod({ start: at, end: at + length }, zone);
 }
 
 export function spanInWords(span: Span, zone: string, format: Format): string {

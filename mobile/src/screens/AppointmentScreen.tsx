@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppointmentDetail } from '@/src/components/appointment/AppointmentDetail';
 import { MissingAppointment } from '@/src/components/appointment/MissingAppointment';
-import { useAppointment } from '@/src/hooks/appointment/useAppointment';
+import { useBook } from '@/src/hooks/useBook';
 
 export function AppointmentScreen(): ReactElement {
   const { id, text } = useLocalSearchParams<{ id: string; text?: string }>();
-  const { booking, missing, retry } = useAppointment(id);
+  const booking = useBook((book) => book.appointments.get(id));
   return booking ? (
     <AppointmentDetail
       key={id}
@@ -14,6 +14,6 @@ export function AppointmentScreen(): ReactElement {
       reminding={text === 'reminder'}
     />
   ) : (
-    <MissingAppointment reason={missing} onRetry={retry} />
+    <MissingAppointment id={id} />
   );
 }

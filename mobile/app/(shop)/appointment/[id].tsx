@@ -1,1 +1,3 @@
-export { AppointmentScreen as default } from '@/src/screens/AppointmentScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('AppointmentScreen');

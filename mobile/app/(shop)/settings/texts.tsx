@@ -1,1 +1,3 @@
-export { TemplatesScreen as default } from '@/src/screens/TemplatesScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('TemplatesScreen');

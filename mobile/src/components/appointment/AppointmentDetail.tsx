@@ -34,7 +34,7 @@ export function AppointmentDetail({ booking, reminding }: Props): ReactElement {
   const waiting = useDevice(
     ({ online, unsynced }) => !online && unsynced.has(booking.id),
   );
-  // The lower cards follow a frame later, so that the tap is answered first.
+  // What is below the hero card follows a frame later, so that the tap is answered first.
   const settled = useDeferredValue(true, false);
   const done = booking.status === 'completed';
   const bill = <BillCard booking={booking} unpaid={unpaid} />;
@@ -59,14 +59,14 @@ export function AppointmentDetail({ booking, reminding }: Props): ReactElement {
         )
       }
     >
-      <ClientHeader clientId={booking.clientId} />
+      <ClientHeader clientId={booking.clientId} settled={settled} />
       {reminding && <ReminderCard booking={booking} />}
       <AppointmentHero booking={booking} />
-      <Warnings booking={booking} />
-      {done && bill}
-      <StepGrid others={others} take={take} />
       {settled && (
         <>
+          <Warnings booking={booking} />
+          {done && bill}
+          <StepGrid others={others} take={take} />
           <NotesCard booking={booking} />
           <TextStatusCard booking={booking} />
           {!done && bill}

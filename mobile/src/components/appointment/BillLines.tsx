@@ -1,6 +1,7 @@
 import type { Amount } from '@barbershop/rules/records';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Fact } from '@/src/components/common/Fact';
 import { Row } from '@/src/components/common/Row';
 import { Text } from '@/src/components/common/Text';
 import { SPACE } from '@/src/constants/theme';
@@ -20,14 +21,7 @@ export function BillLines({ lines, totalLabel, total }: Props): ReactElement {
   return (
     <View style={styles.bill}>
       {lines.map(({ name, price }, index) => (
-        <Row key={index}>
-          <Text color="soft" style={styles.name}>
-            {name}
-          </Text>
-          <Text variant="strong" tabular>
-            {money(price)}
-          </Text>
-        </Row>
+        <Fact key={index} label={name} value={money(price)} />
       ))}
       <Row spread wrap style={[styles.total, { borderColor: colors.line }]}>
         <Text variant="strong">{totalLabel}</Text>
@@ -41,6 +35,5 @@ export function BillLines({ lines, totalLabel, total }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bill: { gap: SPACE.sm },
-  name: { flex: 1 },
   total: { borderTopWidth: 1, paddingTop: SPACE.sm },
 });

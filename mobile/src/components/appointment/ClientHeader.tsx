@@ -15,12 +15,18 @@ import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
 import { toastError } from '@/src/lib/toast';
 
+interface Props {
+  clientId: string;
+  /** False in the first frame, which does not wait for the phone library to load. */
+  settled: boolean;
+}
+
 const call = (phone: string): void =>
   void Linking.openURL(`tel:${phone}`).catch(() =>
     toastError(t('appointment.callFailed')),
   );
 
-export function ClientHeader({ clientId }: { clientId: string }): ReactElement {
+export function ClientHeader({ clientId, settled }: Props): ReactElement {
   const { tints } = useTheme();
   const client = useBook((book) => book.clients.get(clientId));
   const country = useBook((book) => book.shop.country);
@@ -45,7 +51,8 @@ export function ClientHeader({ clientId }: { clientId: string }): ReactElement {
             {name}
           </Text>
           <Text color="soft">
-            {phone ? formatPhone(phone, country) : t('texts.noPhone')}
+            {(phone && settled ? formatPhone(phone, country) : phone) ??
+              t('texts.noPhone')}
             {' · '}
             {figures.completed
               ? t('appointment.visits', { count: figures.completed })

@@ -5,32 +5,28 @@ import { Button } from '@/src/components/common/Button';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { Loading } from '@/src/components/common/Loading';
 import { Screen } from '@/src/components/common/Screen';
-import type { Missing } from '@/src/hooks/appointment/useAppointment';
+import { useLookUp } from '@/src/hooks/appointment/useLookUp';
 import { t } from '@/src/i18n';
 
-interface Props {
-  reason: Missing;
-  onRetry: () => void;
-}
-
-export function MissingAppointment({ reason, onRetry }: Props): ReactElement {
+export function MissingAppointment({ id }: { id: string }): ReactElement {
+  const { state, retry } = useLookUp(id);
   return (
     <Screen back title={t('appointment.title')}>
-      {reason === 'loading' && <Loading />}
-      {reason === 'unknown' && (
+      {state === 'loading' && <Loading />}
+      {state === 'unknown' && (
         <EmptyState
           icon={CalendarX}
           title={t('appointment.missing.title')}
           message={t('appointment.missing.message')}
         />
       )}
-      {reason === 'offline' && (
+      {state === 'offline' && (
         <EmptyState
           icon={WifiOff}
           title={t('appointment.missing.offlineTitle')}
           message={t('appointment.missing.offlineMessage')}
         >
-          <Button small label={t('common.retry')} onPress={onRetry} />
+          <Button small label={t('common.retry')} onPress={retry} />
         </EmptyState>
       )}
     </Screen>

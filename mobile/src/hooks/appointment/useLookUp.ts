@@ -1,15 +1,10 @@
 import type { Appointment } from '@barbershop/rules/records';
 import { refusedWith } from '@barbershop/sync/session';
-import { useBook } from '@/src/hooks/useBook';
 import { useServerRead } from '@/src/hooks/useServerRead';
 import { device } from '@/src/services/device';
 
-export type Missing = 'loading' | 'offline' | 'unknown';
-
-interface Found {
-  booking: Appointment | undefined;
-  /** Why there is no booking, while there is none. */
-  missing: Missing;
+interface LookUp {
+  state: 'loading' | 'offline' | 'unknown';
   retry: () => void;
 }
 
@@ -28,20 +23,18 @@ async function fetchIntoBook(id: string): Promise<boolean> {
   }
 }
 
-/** From the book, or from the server when it is older or newer than the cache. */
-export function useAppointment(id: string): Found {
-  const booking = useBook((book) => book.appointments.get(id));
+/** Asks the server for an appointment that is older or newer than the cache. */
+export function useLookUp(id: string): LookUp {
   // The id comes from a link, and goes into a path.
   const wellFormed = /^[\da-f-]{36}$/i.test(id);
   const { isFetching, isError, refetch } = useServerRead({
     queryKey: ['appointment', id],
     queryFn: () => fetchIntoBook(id),
-    enabled: !booking && wellFormed,
+    enabled: wellFormed,
   });
   const settled = isError ? 'offline' : 'unknown';
   return {
-    booking,
-    missing: isFetching ? 'loading' : settled,
+    state: isFetching ? 'loading' : settled,
     retry: () => void refetch(),
   };
 }
