@@ -8,7 +8,7 @@ const project = (platform) => {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|lucide-react-native))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|lucide-react-native|country-to-currency))',
       '/node_modules/react-native-reanimated/plugin/',
     ],
   };

@@ -1,6 +1,7 @@
 // Draws the icon, splash mark and favicon into assets/. Needs Chromium, as the browser tests do.
 import { fileURLToPath } from 'node:url';
 import { chromium } from 'playwright-core';
+import { findChromium } from '../../scripts/chromium.mjs';
 
 const INK = '#051125';
 const STRIPES = [-1, 0, 1, 2, 3]
@@ -28,7 +29,7 @@ const PICTURES = {
 };
 
 const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+  executablePath: findChromium(),
 });
 for (const [name, [size, drawing]] of Object.entries(PICTURES)) {
   const page = await browser.newPage({

@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/src/screens/SignInScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('SignInScreen');

@@ -1,1 +1,3 @@
-export { CreateShopScreen as default } from '@/src/screens/CreateShopScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('CreateShopScreen');

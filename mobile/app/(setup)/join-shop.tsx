@@ -1,1 +1,3 @@
-export { JoinShopScreen as default } from '@/src/screens/JoinShopScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('JoinShopScreen');

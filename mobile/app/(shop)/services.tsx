@@ -1,1 +1,3 @@
-export { ServicesScreen as default } from '@/src/screens/ServicesScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('ServicesScreen');

@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/src/screens/MoreScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('MoreScreen');

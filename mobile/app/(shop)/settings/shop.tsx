@@ -1,1 +1,3 @@
-export { ShopSettingsScreen as default } from '@/src/screens/ShopSettingsScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('ShopSettingsScreen');

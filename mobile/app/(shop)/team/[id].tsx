@@ -1,1 +1,3 @@
-export { MemberScreen as default } from '@/src/screens/MemberScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('MemberScreen');

@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '@/src/screens/TeamScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('TeamScreen');

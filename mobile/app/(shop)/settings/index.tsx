@@ -1,0 +1,3 @@
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('SettingsScreen');
