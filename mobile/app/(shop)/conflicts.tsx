@@ -1,1 +1,3 @@
-export { ConflictsScreen as default } from '@/src/screens/ConflictsScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('ConflictsScreen');

@@ -1,1 +1,3 @@
-export { NotSavedScreen as default } from '@/src/screens/NotSavedScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('NotSavedScreen');

@@ -1,1 +1,3 @@
-export { RemindersScreen as default } from '@/src/screens/RemindersScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('RemindersScreen');
