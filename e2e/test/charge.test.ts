@@ -29,16 +29,14 @@ test('charging takes three taps from the Agenda, then offers Book again', async 
   expect(phone.taps).toBe(3);
   expect(await phone.axe()).toEqual([]);
 
-  await expect
-    .poll(payments)
-    .toMatchObject([
-      {
-        appointmentId: booking.id,
-        memberId: marco.member.id,
-        total: '15.00',
-        method: 'cash',
-      },
-    ]);
+  await expect.poll(payments).toMatchObject([
+    {
+      appointmentId: booking.id,
+      memberId: marco.member.id,
+      total: '15.00',
+      method: 'cash',
+    },
+  ]);
   expect((await stored()).status).toBe('completed');
   // The browser's own clock is on another date: the time is the server's.
   const [{ paidAt }] = await payments();

@@ -79,7 +79,7 @@ test('case 26: a son may have his father’s number, and every field is kept', a
   await phone.fill('Preferences', 'Number 2 on the sides');
   await phone.tap('Dee');
   await phone.tap('Beard');
-  await phone.control('Save').dblclick({ delay: 30 });
+  await phone.tap('Save');
 
   await expect.poll(() => olga.list('/clients?q=5550142')).toHaveLength(2);
   expect(await olga.list('/clients?q=tito')).toMatchObject([

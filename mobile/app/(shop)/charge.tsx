@@ -1,1 +1,3 @@
-export { ChargeScreen as default } from '@/src/screens/ChargeScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('ChargeScreen');

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ClientSearch } from '@/src/components/clients/ClientSearch';
 import { NoClients } from '@/src/components/clients/NoClients';
@@ -22,7 +22,6 @@ const addClient = (searched?: string): void =>
 
 export function ClientsScreen(): ReactElement {
   const { clients, shop, allClients } = useFocusedBook();
-  const [query, setQuery] = useState('');
   const count = searchClients(clients, '').length;
 
   return (
@@ -52,10 +51,12 @@ export function ClientsScreen(): ReactElement {
         <NoClients onAdd={() => addClient()} />
       ) : (
         <ClientSearch
-          {...{ clients, shop, query }}
-          onQuery={setQuery}
+          clients={clients}
+          shop={shop}
           onPick={openClient}
-          empty={<NoClients searched onAdd={() => addClient(query.trim())} />}
+          renderEmpty={(query) => (
+            <NoClients searched onAdd={() => addClient(query.trim())} />
+          )}
         />
       )}
     </Screen>

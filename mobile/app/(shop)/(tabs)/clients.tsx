@@ -1,1 +1,3 @@
-export { ClientsScreen as default } from '@/src/screens/ClientsScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('ClientsScreen');

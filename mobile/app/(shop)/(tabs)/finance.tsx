@@ -1,1 +1,3 @@
-export { FinanceScreen as default } from '@/src/screens/FinanceScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('FinanceScreen');

@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '@/src/screens/ReportsScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('ReportsScreen');

@@ -1,1 +1,3 @@
-export { ClientScreen as default } from '@/src/screens/ClientScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('ClientScreen');

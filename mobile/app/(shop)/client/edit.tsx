@@ -1,1 +1,3 @@
-export { ClientFormScreen as default } from '@/src/screens/ClientFormScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('ClientFormScreen');

@@ -1,1 +1,3 @@
-export { PaymentScreen as default } from '@/src/screens/PaymentScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('PaymentScreen');

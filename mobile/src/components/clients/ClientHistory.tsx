@@ -1,5 +1,4 @@
 import type { Book } from '@barbershop/sync/book';
-import { FlashList } from '@shopify/flash-list';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Banner } from '@/src/components/common/Banner';
 import { Loading } from '@/src/components/common/Loading';
 import { Section } from '@/src/components/common/Section';
 import { Text } from '@/src/components/common/Text';
+import { RecordList } from '@/src/components/common/RecordList';
 import { SPACE } from '@/src/constants/theme';
 import type { Coverage } from '@/src/hooks/useServerRead';
 import { t } from '@/src/i18n';
@@ -29,11 +29,8 @@ export function ClientHistory({
 }: Props): ReactElement {
   const whose = book.me.role === 'owner' ? 'history' : 'myHistory';
   return (
-    <FlashList
-      tabIndex={0}
+    <RecordList
       data={history}
-      keyExtractor={(entry) => entry.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View style={styles.head}>
           {children}

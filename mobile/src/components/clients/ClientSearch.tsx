@@ -1,53 +1,23 @@
-import type { Book } from '@barbershop/sync/book';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { Client } from '@barbershop/rules/records';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SearchField } from '@/src/components/common/SearchField';
 import { SPACE } from '@/src/constants/theme';
 import { t } from '@/src/i18n';
-import { searchClients } from '@/src/lib/client-search';
-import { ClientRow } from './ClientRow';
+import { ClientMatches, type MatchesProps } from './ClientMatches';
 
-interface Props extends Pick<Book, 'clients' | 'shop'> {
-  query: string;
-  onQuery: (query: string) => void;
-  onPick: (id: string) => void;
-  /** Shown when nobody matches. */
-  empty: ReactElement;
-}
-
-export function ClientSearch({
-  clients,
-  shop,
-  query,
-  onQuery,
-  onPick,
-  empty,
-}: Props): ReactElement {
-  const list = useRef<FlashListRef<Client>>(null);
+export function ClientSearch(props: MatchesProps): ReactElement {
+  const [typed, setTyped] = useState('');
+  // The letter shows first, and quick typing skips the lists in between.
+  const query = useDeferredValue(typed);
   return (
     <>
       <SearchField
         label={t('clients.search')}
-        value={query}
-        onChangeText={(typed) => {
-          list.current?.scrollToTop();
-          onQuery(typed);
-        }}
+        value={typed}
+        onChangeText={setTyped}
         style={styles.search}
       />
-      <FlashList
-        ref={list}
-        data={searchClients(clients, query)}
-        keyExtractor={(client) => client.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={empty}
-        renderItem={({ item }) => (
-          <ClientRow client={item} shop={shop} onPick={onPick} />
-        )}
-      />
+      <ClientMatches {...props} query={query} />
     </>
   );
 }

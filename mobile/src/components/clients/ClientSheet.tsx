@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/src/components/common/Button';
 import { Sheet } from '@/src/components/common/Sheet';
 import { Text } from '@/src/components/common/Text';
@@ -21,7 +21,6 @@ export function ClientSheet({
 }: Props): ReactElement {
   const clients = useBook((book) => book.clients);
   const shop = useBook((book) => book.shop);
-  const [query, setQuery] = useState('');
   const pick = (id: string | null): void => {
     onPick(id);
     onClose();
@@ -37,14 +36,14 @@ export function ClientSheet({
       }
     >
       <ClientSearch
-        {...{ clients, shop, query }}
-        onQuery={setQuery}
+        clients={clients}
+        shop={shop}
         onPick={pick}
-        empty={
+        renderEmpty={(query) => (
           <Text color="soft" center>
             {t(query ? 'common.noMatches' : 'clients.empty')}
           </Text>
-        }
+        )}
       />
     </Sheet>
   );

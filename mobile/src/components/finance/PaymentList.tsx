@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/src/components/common/EmptyState';
+import { RecordList } from '@/src/components/common/RecordList';
 import { SPACE } from '@/src/constants/theme';
 import type { Finance } from '@/src/hooks/finance/useFinance';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -25,11 +25,8 @@ export function PaymentList({
 }: Props): ReactElement {
   const format = useFormat();
   return (
-    <FlashList
-      tabIndex={0}
+    <RecordList
       data={payments}
-      keyExtractor={(payment) => payment.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View style={styles.head}>{children}</View>}
       ListEmptyComponent={
         <EmptyState

@@ -8,6 +8,7 @@ import {
 } from '@barbershop/rules/reports';
 import { iso } from '@barbershop/rules/time';
 import type { Book } from '@barbershop/sync/book';
+import { useIsFocused } from '@react-navigation/native';
 import { useFocusedBook } from '@/src/hooks/useFocusedBook';
 import { useServerRead } from '@/src/hooks/useServerRead';
 import { barberName } from '@/src/lib/lookups';
@@ -54,6 +55,7 @@ function pendingIn(
 /** From the phone when it holds the whole period, else from the server. */
 export function useReport(period: Period, date: Day): ReportState {
   const book = useFocusedBook();
+  const focused = useIsFocused();
   const online = useDevice((state) => state.online);
   const span = reportPeriod(period, date, book.shop.timeZone);
   const pending = useDevice(({ unsynced }) => pendingIn(book, unsynced, span));
@@ -74,7 +76,8 @@ export function useReport(period: Period, date: Day): ReportState {
         path: '/reports',
         query: { period, date },
       }),
-    enabled: !held && online,
+    // Each return to the tab asks again too.
+    enabled: !held && online && focused,
     placeholderData: (earlier, query) =>
       query?.queryKey[1] === subject ? earlier : undefined,
   });
