@@ -1,20 +1,25 @@
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 import { ResumeBooking } from '@/src/components/booking/ResumeBooking';
+import { SecondTapShield } from '@/src/components/booking/SecondTapShield';
 import { ShopAlerts } from '@/src/components/offline/ShopAlerts';
 import { STACK } from '@/src/components/shell/stack';
 import { TextHost } from '@/src/components/texts/TextHost';
 import { useServicesAfterCreate } from '@/src/hooks/shop/useServicesAfterCreate';
+import { preloadScreens } from '@/src/screens/deferred';
 
 // A screen opened from a link or a notification has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function ShopLayout() {
   useServicesAfterCreate();
+  useEffect(preloadScreens, []);
   return (
     <>
       <Stack {...STACK} />
       <TextHost />
       <ResumeBooking />
+      <SecondTapShield />
       <ShopAlerts />
     </>
   );

@@ -1,1 +1,3 @@
-export { BookAgainScreen as default } from '@/src/screens/BookAgainScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('BookAgainScreen');

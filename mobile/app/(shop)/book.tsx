@@ -1,1 +1,3 @@
-export { BookScreen as default } from '@/src/screens/BookScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('BookScreen');

@@ -1,1 +1,3 @@
-export { RescheduleScreen as default } from '@/src/screens/RescheduleScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('RescheduleScreen');

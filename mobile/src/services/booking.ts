@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { t } from '@/src/i18n';
 import { changesOf } from '@/src/lib/booking/changes';
 import type { Plan } from '@/src/lib/booking/plan';
+import { catchSecondTap } from '@/src/lib/booking/second-tap';
 import type { BookingValues } from '@/src/lib/booking/values';
 import { formatFor } from '@/src/lib/format';
 import { haptics } from '@/src/lib/haptics';
@@ -55,6 +56,7 @@ export async function saveBooking(booking: Booking): Promise<void> {
   const changes = changesOf({ values, opening, plan, textSkipped, newId });
   const saved = await save(changes, { awaitVerdict: true });
   haptics.success();
+  catchSecondTap();
   booking.leave(() => leaveForm(draft, plan));
 
   const refusal = await saved.verdict;

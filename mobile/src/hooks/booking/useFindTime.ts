@@ -7,6 +7,7 @@ import {
   type DayPart,
   type FreeDay,
 } from '@/src/lib/booking/find-times';
+import { subjectId } from '@/src/lib/booking/opening';
 import { bookableBarbers } from '@/src/lib/lookups';
 import type { BookingForm } from './useBookingForm';
 
@@ -28,15 +29,24 @@ interface FindTime extends Filter {
   narrow: (changes: Partial<Filter>) => void;
 }
 
-export function useFindTime({ book, values, plan }: BookingForm): FindTime {
+export function useFindTime(form: BookingForm): FindTime {
+  const { book, values, plan, route, opening } = form;
   const now = useNow();
   const zone = book.shop.timeZone;
   const today = dayOf(now, zone);
   const team = bookableBarbers(book);
   const own = team.filter(({ id }) => id === values.memberId);
+  // A barber whom the form only guessed should not narrow the search.
+  const guessed =
+    team.length > 1 &&
+    !route.params.memberId &&
+    !subjectId(route) &&
+    values.memberId === opening.initial.memberId &&
+    values.memberId !==
+      book.clients.get(values.clientId ?? '')?.favouriteMemberId;
   const [count, setCount] = useState(DAYS_AT_A_TIME);
   const [filter, setFilter] = useState<Filter>({
-    barberId: own.length ? values.memberId : ANY_BARBER,
+    barberId: own.length && !guessed ? values.memberId : ANY_BARBER,
     from: dayOf(Math.max(now, values.start), zone),
     part: 'any',
   });
