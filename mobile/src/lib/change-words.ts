@@ -41,7 +41,7 @@ export function paymentWords(
     Number(discount) > 0 &&
       t('offline.change.discount', { amount: money(discount) }),
     Number(tip) > 0 && t('offline.change.tip', { amount: money(tip) }),
-    t(`offline.change.method.${payment.method}`),
+    t(`finance.method.${payment.method}`),
   ];
   if (!book) return words(t('offline.change.payment'), ...details);
   const total = money(addUp(payment, book.shop.currency).total);

@@ -73,12 +73,6 @@ export const offline = {
     shop: 'Change the shop’s settings',
     tip: 'Tip {{amount}}',
     discount: 'Discount {{amount}}',
-    method: {
-      cash: 'Cash',
-      card: 'Card',
-      transfer: 'Transfer',
-      other: 'Other',
-    },
   },
   ended: {
     title: 'You are no longer in this shop',
