@@ -129,7 +129,7 @@ test('a booking that is picked up goes to another day by taps', async () => {
   await finger.lift();
   await phone.tap(/^Thursday 11 February/);
   await phone.tap('Book Marco at 14:00');
-  await phone.see('Thu 11 Feb, 14:00–14:30 with Marco');
+  await phone.see('Thu 11 Feb · Ben Carter');
   await phone.tap('Move');
   await expect
     .poll(async () => (await stored()).start)

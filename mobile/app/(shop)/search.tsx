@@ -1,1 +1,3 @@
-export { SearchScreen as default } from '@/src/screens/SearchScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('SearchScreen');

@@ -1,1 +1,3 @@
-export { WeekScreen as default } from '@/src/screens/WeekScreen';
+import { deferred } from '@/src/screens/deferred';
+
+export default deferred('WeekScreen');

@@ -5,7 +5,7 @@ import { SPACE } from '@/src/constants/theme';
 import type { Size } from '@/src/lib/agenda/grid';
 
 /** Less than a phone's width, so that one is in view wherever a long stretch is scrolled to. */
-const EVERY = 264;
+const EVERY = 240;
 const SHORTEST = { across: 40, down: 18 };
 
 interface Props extends Size {

@@ -42,7 +42,10 @@ export function Dock({ plan, today, known }: Props): ReactElement {
   return (
     <View style={styles.dock}>
       {known && lanes.length > 0 && countOf(plan) === 0 && (
-        <EmptyDay isToday={day === today} />
+        <EmptyDay
+          isToday={day === today}
+          open={lanes.some(({ free }) => free.length > 0)}
+        />
       )}
       <Row style={styles.buttons}>
         {day !== today && (
@@ -90,7 +93,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.pill,
-    boxShadow: SHADOW.card,
+    boxShadow: SHADOW.raised,
   },
   book: { marginLeft: 'auto', boxShadow: SHADOW.raised },
 });

@@ -10,8 +10,14 @@ import { t } from '@/src/i18n';
 import { servicesOnOffer } from '@/src/lib/lookups';
 import { openServices } from '@/src/services/agenda';
 
+interface Props {
+  isToday: boolean;
+  /** Somebody works on this day. */
+  open: boolean;
+}
+
 /** Taps pass through the words to the slot beneath. */
-export function EmptyDay({ isToday }: { isToday: boolean }): ReactElement {
+export function EmptyDay({ isToday, open }: Props): ReactElement {
   const { colors } = useTheme();
   const needsService = useBook(
     (book) =>
@@ -26,7 +32,13 @@ export function EmptyDay({ isToday }: { isToday: boolean }): ReactElement {
       ]}
     >
       <Text variant="strong" center>
-        {t(isToday ? 'agenda.emptyToday' : 'agenda.emptyDay')}
+        {t(
+          isToday
+            ? 'agenda.emptyToday'
+            : open
+              ? 'agenda.emptyDay'
+              : 'agenda.emptyClosed',
+        )}
       </Text>
       {needsService && (
         <>

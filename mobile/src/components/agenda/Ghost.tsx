@@ -11,6 +11,8 @@ import type { Box } from '@/src/lib/agenda/grid';
 import { bareTime } from '@/src/lib/agenda/words';
 import { clientName } from '@/src/lib/lookups';
 
+import { GLIDING } from './board';
+
 const GLIDE_MS = 60;
 
 /** The carried booking where it would land, in red if it may not. */
@@ -44,6 +46,7 @@ export function Ghost({
       testID="ghost"
       style={[
         styles.ghost,
+        GLIDING,
         width > 2 * height && styles.flat,
         {
           width,

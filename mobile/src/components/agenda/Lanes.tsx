@@ -1,40 +1,57 @@
-import type { Span } from '@barbershop/rules/time';
-import type { ReactElement } from 'react';
-import { useBook } from '@/src/hooks/useBook';
-import type { Grid } from '@/src/lib/agenda/grid';
-import type { Lane } from '@/src/lib/agenda/plan';
-import { hoursIn } from '@/src/lib/agenda/window';
-import { HourLines } from './HourLines';
-import { LaneGround } from './LaneGround';
-import { LaneItems } from './LaneItems';
+import { overlaps } from '@barbershop/rules/time';
+import { Fragment, type ReactElement, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { boxOf } from '@/src/lib/agenda/grid';
+import { AwayBlock } from './AwayBlock';
+import { Backdrop } from './Backdrop';
+import type { Page } from './board';
+import { LaneBlocks } from './LaneBlocks';
 import { MoveLayer } from './MoveLayer';
 import { NowLine } from './NowLine';
+import { Remainder } from './Remainder';
 
-interface Props {
-  lanes: Lane[];
-  grid: Grid;
-  only: Span | null;
-}
-
-/** The scrolling content of either board, from the back to the front. */
-export function Lanes({ lanes, grid, only }: Props): ReactElement {
-  const zone = useBook((book) => book.shop.timeZone);
+/**
+ * The scrolling content of either board, from the back to the front. A new day
+ * draws what is in sight at once; the old day's remainder hides until the new
+ * one's has been rendered in the background.
+ */
+export function Lanes(page: Page): ReactElement {
+  const { plan, grid, sight } = page;
+  const { lanes } = plan;
+  const earlier = useDeferredValue<Page | null>(page, null);
+  const caughtUp = earlier?.plan.day === plan.day;
+  const rest = caughtUp ? page : earlier;
   return (
     <>
-      {lanes.map((lane, index) => (
-        <LaneGround key={lane.member.id} {...{ lane, index, grid }} />
-      ))}
-      <HourLines
-        grid={grid}
-        lanes={lanes.length}
-        hours={hoursIn(grid.window, zone)}
-      />
+      <Backdrop lanes={lanes} grid={grid} />
       <NowLine grid={grid} lanes={lanes.length} />
-      {lanes.map((lane, index) => (
-        <LaneItems key={lane.member.id} {...{ lane, index, grid, only }} />
+      {lanes.map(({ member, away, blocks }, index) => (
+        <Fragment key={member.id}>
+          {away.map((stretch, n) => (
+            <AwayBlock
+              key={n}
+              away={stretch}
+              barber={member.displayName}
+              box={boxOf(grid, index, stretch)}
+              rows={grid.rows}
+            />
+          ))}
+          <LaneBlocks
+            blocks={blocks.filter((block) => overlaps(block, sight))}
+            index={index}
+            grid={grid}
+          />
+        </Fragment>
       ))}
-
+      <View style={[styles.rest, !caughtUp && styles.hidden]}>
+        {rest && <Remainder {...rest} />}
+      </View>
       <MoveLayer grid={grid} lanes={lanes} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  rest: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+});

@@ -24,11 +24,25 @@ export function MoveBar({ move }: { move: MoveState }): ReactElement {
   const format = useFormat();
   const { booking, to, span, problem, unmoved } = move;
   const allowed = !unmoved && (!problem || (isOwner && problem !== 'overlap'));
-  const where = t('agenda.move.to', {
-    date: format.date(span.start),
-    times: format.times(span),
-    barber: barberName(book, to.memberId),
-  });
+  const client = clientName(book, booking.clientId);
+  const [title, detail] = problem
+    ? [
+        t('booking.slotTaken'),
+        explainSlot(book, problem, {
+          ...span,
+          memberId: to.memberId,
+          id: booking.id,
+        }),
+      ]
+    : unmoved
+      ? [client, t('agenda.move.hint')]
+      : [
+          t('agenda.move.to', {
+            times: format.times(span),
+            barber: barberName(book, to.memberId),
+          }),
+          `${format.date(span.start)} · ${client}`,
+        ];
   return (
     <Row
       gap={0}
@@ -46,25 +60,11 @@ export function MoveBar({ move }: { move: MoveState }): ReactElement {
         onPress={() => setMove(null)}
       />
       <View role="status" style={styles.words}>
-        <Text
-          variant="strong"
-          color={problem ? 'danger' : 'ink'}
-          numberOfLines={1}
-        >
-          {problem
-            ? t('booking.slotTaken')
-            : clientName(book, booking.clientId)}
+        <Text variant="strong" color={problem ? 'danger' : 'ink'}>
+          {title}
         </Text>
         <Text variant="small" color="soft">
-          {problem
-            ? explainSlot(book, problem, {
-                ...span,
-                memberId: to.memberId,
-                id: booking.id,
-              })
-            : unmoved
-              ? t('agenda.move.hint')
-              : where}
+          {detail}
         </Text>
       </View>
       {allowed && !move.held && (

@@ -45,7 +45,13 @@ export function RowFace(props: FaceProps): ReactElement | null {
           {props.services}
         </Text>
       )}
-      <View style={[styles.foot, narrow && lines > 1 && styles.column]}>
+      <View
+        style={[
+          styles.foot,
+          lines > 1 && styles.low,
+          narrow && lines > 1 && styles.column,
+        ]}
+      >
         {lines > 1 && (
           <Text
             variant="smallStrong"
@@ -82,8 +88,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    marginTop: 'auto',
+
     minHeight: 15,
   },
+  low: { marginTop: 'auto' },
   column: { flexWrap: 'wrap-reverse', columnGap: 1, rowGap: 0 },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useBoard } from '@/src/hooks/agenda/useBoard';
 import { RULER_HEIGHT, laneOffset, rowsGrid } from '@/src/lib/agenda/grid';
-import type { BoardProps } from './board';
+import { GLIDING, type BoardProps } from './board';
 import { DragArea } from './DragArea';
 import { HourLabels } from './HourLabels';
 import { Lanes } from './Lanes';
@@ -22,7 +22,7 @@ export function RowsBoard({
     grid,
     view: { ...size, height: size.height - rulerHeight },
   };
-  const { scroller, firstSight } = useBoard(surface, today);
+  const { scroller, sight } = useBoard(surface, today);
   const [ruler] = useState(() => {
     const x = new Animated.Value(0);
     return {
@@ -36,26 +36,26 @@ export function RowsBoard({
   return (
     <>
       <View style={[styles.ruler, { height: rulerHeight }]}>
-        <Animated.View style={ruler.shift}>
+        <Animated.View style={[GLIDING, ruler.shift]}>
           <HourLabels grid={grid} />
         </Animated.View>
       </View>
       <DragArea surface={surface} scroller={scroller}>
         <ScrollView
-          ref={scroller.holdDown}
+          ref={(view) => scroller.attach('y', view)}
           onScroll={scroller.scrolledDown}
           scrollEventThrottle={1}
         >
           <Animated.ScrollView
             horizontal
-            ref={scroller.holdAcross}
+            ref={(view: ScrollView | null) => scroller.attach('x', view)}
             tabIndex={0}
             onScroll={ruler.follow}
             scrollEventThrottle={1}
             showsHorizontalScrollIndicator={false}
           >
             <View style={grid.content}>
-              <Lanes lanes={plan.lanes} grid={grid} only={firstSight} />
+              <Lanes plan={plan} grid={grid} sight={sight} />
             </View>
           </Animated.ScrollView>
           {plan.lanes.map((lane, index) => (

@@ -20,7 +20,7 @@ export function TimelineBoard({
   const grid = timelineGrid(plan.window, size.width, zoom);
   const view = { ...size, height: size.height - WHOLE_DAY_HEIGHT };
   const surface = { plan, grid, view };
-  const { scroller, firstSight } = useBoard(surface, today);
+  const { scroller, sight } = useBoard(surface, today);
   return (
     <>
       <WholeDay
@@ -33,14 +33,14 @@ export function TimelineBoard({
       />
       <DragArea surface={surface} scroller={scroller}>
         <ScrollView
-          ref={scroller.holdDown}
+          ref={(list) => scroller.attach('y', list)}
           tabIndex={0}
           onScroll={scroller.scrolledDown}
           scrollEventThrottle={1}
         >
           <View style={grid.content}>
             <HourLabels grid={grid} />
-            <Lanes lanes={plan.lanes} grid={grid} only={firstSight} />
+            <Lanes plan={plan} grid={grid} sight={sight} />
           </View>
         </ScrollView>
       </DragArea>

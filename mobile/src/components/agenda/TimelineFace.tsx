@@ -24,7 +24,7 @@ export function TimelineFace(props: FaceProps): ReactElement | null {
         {props.icons.map((Icon, index) => (
           <Icon key={index} size={14} strokeWidth={2.4} color={color} />
         ))}
-        {(roomy || standing === 'conflict') && (
+        {roomy && (
           <Text variant="smallStrong" style={{ color }}>
             {oneLine && standing !== 'conflict'
               ? props.times
@@ -34,7 +34,9 @@ export function TimelineFace(props: FaceProps): ReactElement | null {
       </View>
       {!oneLine && (
         <Text variant="small" numberOfLines={1} style={{ color }}>
-          {props.times} · {props.services}
+          {!roomy && standing === 'conflict'
+            ? t('common.status.conflict')
+            : `${props.times} · ${props.services}`}
         </Text>
       )}
       {noteLines > 0 && !!props.notes && (

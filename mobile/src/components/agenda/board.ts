@@ -1,5 +1,7 @@
 import type { Day } from '@barbershop/rules/records';
-import type { Size } from '@/src/lib/agenda/grid';
+import type { Span } from '@barbershop/rules/time';
+import { Platform, type ViewStyle } from 'react-native';
+import type { Grid, Size } from '@/src/lib/agenda/grid';
 import type { DayPlan } from '@/src/lib/agenda/plan';
 
 export interface BoardProps {
@@ -8,3 +10,15 @@ export interface BoardProps {
   size: Size;
   zoom: number;
 }
+
+export interface Page {
+  plan: DayPlan;
+  grid: Grid;
+  /** The stretch that is on the screen when the day opens. */
+  sight: Span;
+}
+
+/** A browser then moves the view without painting the board again. */
+export const GLIDING = Platform.select({
+  web: { willChange: 'transform' } as ViewStyle,
+});

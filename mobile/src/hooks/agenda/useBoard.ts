@@ -1,6 +1,6 @@
 import type { Day } from '@barbershop/rules/records';
 import type { Span } from '@barbershop/rules/time';
-import { useDeferredValue, useRef, useLayoutEffect, useState } from 'react';
+import { useRef, useLayoutEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import type { Surface } from '@/src/lib/agenda/dragger';
 import {
@@ -17,8 +17,8 @@ import { useAgenda, type Aim } from '@/src/store/useAgenda';
 
 interface Board {
   scroller: Scroller;
-  /** All that a new day's first frame draws; null once the rest has followed. */
-  firstSight: Span | null;
+  /** The stretch that the day opens at. */
+  sight: Span;
 }
 
 function sightOf({ plan, grid, view }: Surface, aim: Aim, today: Day): Span {
@@ -45,8 +45,7 @@ export function useBoard(surface: Surface, today: Day): Board {
   const { plan, grid, view } = surface;
   const [scroller] = useState(() => new Scroller());
   const aim = useAgenda((state) => state.aim);
-  const drawnDay = useDeferredValue(plan.day, '');
-  const fresh = drawnDay !== plan.day;
+  const sight = sightOf(surface, aim, today);
 
   useLayoutEffect(() => {
     scroller.limit({
@@ -58,7 +57,8 @@ export function useBoard(surface: Surface, today: Day): Board {
   const aimed = useRef<{ day: Day; aim: Aim }>(null);
   useLayoutEffect(() => {
     // A booking that arrives or changes must not move the board.
-    if (aimed.current?.day === plan.day && aimed.current.aim === aim) return;
+    const sameDay = aimed.current?.day === plan.day;
+    if (sameDay && aimed.current?.aim === aim) return;
     aimed.current = { day: plan.day, aim };
     const lane = plan.lanes.findIndex(
       ({ member }) => member.id === aim.memberId,
@@ -68,8 +68,8 @@ export function useBoard(surface: Surface, today: Day): Board {
     if (grid.rows && lane >= 0) {
       scroller.to({ y: Math.min(top, Math.max(below, scroller.at.y)) });
     }
-    if (!fresh && aim.at && isInSight(surface, scroller, aim.at)) return;
-    const offset = offsetOf(grid, sightOf(surface, aim, today).start);
+    if (sameDay && aim.at && isInSight(surface, scroller, aim.at)) return;
+    const offset = offsetOf(grid, sight.start);
     const go = (): void =>
       scroller.to(grid.rows ? { x: offset } : { y: offset });
     go();
@@ -77,5 +77,5 @@ export function useBoard(surface: Surface, today: Day): Board {
     if (Platform.OS !== 'web') requestAnimationFrame(go);
   });
 
-  return { scroller, firstSight: fresh ? sightOf(surface, aim, today) : null };
+  return { scroller, sight };
 }

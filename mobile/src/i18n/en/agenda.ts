@@ -16,6 +16,7 @@ export const agenda = {
   minutes: '{{minutes}}m',
   emptyToday: 'No appointments today – tap a slot to book.',
   emptyDay: 'No appointments on this day – tap a slot to book.',
+  emptyClosed: 'No appointments, and no working hours on this day.',
   bookAt: 'Book {{barber}} at {{time}}',
   bookOvertime: 'Book {{barber}} at {{time}}, outside hours',
   only: 'Show only {{barber}}',
@@ -47,8 +48,8 @@ export const agenda = {
   move: {
     confirm: 'Move',
     override: 'Move anyway',
-    hint: 'Drag it, or tap a free time on any day',
-    to: '{{date}}, {{times}} with {{barber}}',
+    hint: 'Drag it to its new time',
+    to: '{{times}} with {{barber}}',
   },
   options: {
     title: 'Agenda options',
@@ -59,7 +60,7 @@ export const agenda = {
     sickEffect: 'Nothing more can be booked with them on {{date}}.',
     allTimeOff: 'All time off and closures',
     key: 'What the marks mean',
-    tip: 'Hold a booking to move it. Hold free time to block it.',
+    tip: 'Hold a booking and drag to move it; after the drop you can tap a free time on any other day. Hold free time to block it.',
   },
   list: { cancelled: 'Cancelled bookings' },
   week: {

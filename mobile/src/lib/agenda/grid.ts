@@ -38,6 +38,7 @@ export const DOCK_ROOM = 76;
 export const RULER_HEIGHT = 24;
 
 const MARGIN = 12;
+const TICK = 4;
 
 const ROW = { hour: 176, name: 32, least: 60, most: 112 };
 const TIMELINE = { hour: 120, hours: 60 };
@@ -128,6 +129,29 @@ export function boxOf(
   return grid.rows
     ? { left: from, top: side, width: length, height: breadth }
     : { left: side, top: from, width: breadth, height: length };
+}
+
+/** A line across every lane. On a timeline it reaches out to the hours. */
+export function lineAt(
+  grid: Grid,
+  lanes: number,
+  at: number,
+  thickness: number,
+): Box {
+  const offset = offsetOf(grid, at) - Math.floor(thickness / 2);
+  return grid.rows
+    ? {
+        left: offset,
+        top: 0,
+        width: thickness,
+        height: laneOffset(grid, lanes),
+      }
+    : {
+        left: grid.gutter - TICK,
+        top: offset,
+        width: grid.laneSize + TICK,
+        height: thickness,
+      };
 }
 
 export const contains = (box: Box, { x, y }: Point): boolean =>

@@ -174,7 +174,7 @@ export function leadInto(plan: DayPlan, at: number): number {
   const underWay = plan.lanes
     .flatMap((lane) => lane.blocks)
     .filter(({ start, end }) => end > at && start > at - 55 * MINUTE);
-  return Math.min(at - 15 * MINUTE, ...underWay.map(({ start }) => start));
+  return Math.min(at - 25 * MINUTE, ...underWay.map(({ start }) => start));
 }
 
 export const countOf = (plan: DayPlan): number =>

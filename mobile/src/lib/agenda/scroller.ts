@@ -13,13 +13,9 @@ export class Scroller {
   private most: Point = { x: 0, y: 0 };
   private views: { x?: ScrollView | null; y?: ScrollView | null } = {};
 
-  readonly holdAcross = (view: ScrollView | null): void => {
-    this.views.x = view;
-  };
-
-  readonly holdDown = (view: ScrollView | null): void => {
-    this.views.y = view;
-  };
+  attach(axis: keyof Point, view: ScrollView | null): void {
+    this.views[axis] = view;
+  }
 
   readonly scrolledAcross = (event: ScrollEvent): void => {
     this.at.x = event.nativeEvent.contentOffset.x;

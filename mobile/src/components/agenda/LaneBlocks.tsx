@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useBlockFacts } from '@/src/hooks/agenda/useBlockFacts';
+import { useBook } from '@/src/hooks/useBook';
+import { boxOf, type Grid } from '@/src/lib/agenda/grid';
+import type { Placed } from '@/src/lib/agenda/plan';
+import { serviceNames } from '@/src/lib/lookups';
+import { useMove } from '@/src/store/useMove';
+import { Block } from './Block';
+
+interface Props {
+  blocks: Placed[];
+  index: number;
+  grid: Grid;
+}
+
+/** Keyed by position, so that another day reuses the views of this one. */
+export function LaneBlocks({ blocks, index, grid }: Props): ReactElement[] {
+  const factsOf = useBlockFacts();
+  const services = useBook((book) => book.services);
+  const liftedId = useMove((state) => state.move?.id);
+  return blocks.map(({ booking, ...span }, n) => (
+    <Block
+      key={n}
+      {...boxOf(grid, index, span)}
+      {...factsOf(booking)}
+      services={serviceNames({ services }, booking.serviceIds)}
+      inRow={grid.rows}
+      zoom={grid.zoom}
+      lifted={booking.id === liftedId}
+    />
+  ));
+}

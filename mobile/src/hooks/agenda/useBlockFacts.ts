@@ -1,0 +1,31 @@
+import type { Appointment } from '@barbershop/rules/records';
+import { owedText } from '@barbershop/rules/texts';
+import { useBook } from '@/src/hooks/useBook';
+import { useFormat } from '@/src/hooks/useFormat';
+import { useNow } from '@/src/hooks/useNow';
+import type { Format } from '@/src/lib/format';
+import { clientName } from '@/src/lib/lookups';
+import { useDevice } from '@/src/store/useDevice';
+
+/** Each is plain or keeps its identity, so that an unchanged block is not rendered again. */
+export interface BlockFacts {
+  booking: Appointment;
+  client: string;
+  format: Format;
+  textOwed: boolean;
+  unsynced: boolean;
+}
+
+export function useBlockFacts(): (booking: Appointment) => BlockFacts {
+  const clients = useBook((book) => book.clients);
+  const unsynced = useDevice((state) => state.unsynced);
+  const format = useFormat();
+  const now = useNow();
+  return (booking) => ({
+    booking,
+    client: clientName({ clients }, booking.clientId),
+    format,
+    textOwed: owedText(booking, now) !== null,
+    unsynced: unsynced.has(booking.id),
+  });
+}
