@@ -92,6 +92,7 @@ module.exports = defineConfig([
       message: 'Import lucide-react-native/icons/<name>; the index is 2 MB.',
       allowTypeImports: true,
     },
+    { name: 'date-fns', message: 'Import date-fns/<name>.' },
     {
       name: 'react-native',
       importNames: ['Alert'],

@@ -1,0 +1,12 @@
+import type { ComponentType, ReactElement } from 'react';
+import * as screens from './screens';
+
+/** A route's component. The screen's modules run when it is first shown. */
+export const deferred = (name: keyof typeof screens): ComponentType =>
+  function Deferred(): ReactElement {
+    const Screen = screens[name];
+    return <Screen />;
+  };
+
+/** A phone has every screen in its one bundle. */
+export const preloadScreens = (): void => undefined;

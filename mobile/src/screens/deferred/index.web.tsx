@@ -1,0 +1,37 @@
+import {
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { create } from 'zustand';
+import { Loading } from '@/src/components/common/Loading';
+import type * as Screens from './screens';
+
+/** Long enough for the Agenda to be drawn first, and shorter than a first tap. */
+const PRELOAD_AFTER_MS = 100;
+
+// Not React.lazy, which shows its fallback even when the code is already there.
+const useScreens = create<{ screens?: typeof Screens }>(() => ({}));
+
+const load = (): Promise<void> =>
+  import('./screens').then((screens) => useScreens.setState({ screens }));
+
+/** A failure here is met again, and shown, by the screen that needs the code. */
+export function preloadScreens(): void {
+  requestAnimationFrame(() =>
+    setTimeout(() => load().catch(() => undefined), PRELOAD_AFTER_MS),
+  );
+}
+
+/** A route's component, whose code is kept out of the start. */
+export const deferred = (name: keyof typeof Screens): ComponentType =>
+  function Deferred(): ReactElement {
+    const Screen = useScreens(({ screens }) => screens?.[name]);
+    const [failure, setFailure] = useState<unknown>();
+    useEffect(() => {
+      if (!Screen) load().catch(setFailure);
+    }, [Screen]);
+    if (failure) throw failure;
+    return Screen ? <Screen /> : <Loading />;
+  };
