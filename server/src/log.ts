@@ -10,6 +10,10 @@ function describeError(error: NodeJS.ErrnoException): object {
   return { type: error.name, code: error.code, stack: frames?.trim() };
 }
 
+/** The compression plugin reports a phone that hung up as an error. */
+const isHangUp = (logged: unknown) =>
+  logged instanceof Error && /^premature close$/i.test(logged.message);
+
 export function createLog(level: string, stream?: DestinationStream): Logger {
   return pino(
     {
@@ -17,6 +21,11 @@ export function createLog(level: string, stream?: DestinationStream): Logger {
       base: null,
       timestamp: pino.stdTimeFunctions.isoTime,
       formatters: { level: (label) => ({ level: label }) },
+      hooks: {
+        logMethod(args, write) {
+          if (!isHangUp(args[0])) write.apply(this, args);
+        },
+      },
       serializers: {
         err: describeError,
         req: (request: { method: string }) => request.method,

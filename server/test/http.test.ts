@@ -1,4 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
@@ -106,6 +107,18 @@ describe('the API', () => {
       204,
       '',
     ]);
+  });
+
+  it('logs nothing when a phone hangs up during a compressed reply', async () => {
+    const server = await testServer();
+    const request =
+      'GET /openapi.json HTTP/1.1\r\nHost: x\r\nAccept-Encoding: gzip\r\n\r\n';
+    for (let phone = 0; phone < 10; phone += 1) {
+      const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+      socket.write(request, () => socket.destroy());
+      await server.get('/openapi.json');
+    }
+    expect(server.logLines).toEqual([]);
   });
 
   it('describes itself from its schemas', async () => {
