@@ -47,6 +47,20 @@ describe.each(databases)('clients on $name', (database) => {
   });
 });
 
+describe.each(databases)('client search on $name', (database) => {
+  it('follows additions, renamings and deletions at once', async () => {
+    const { olga, marco, clients } = await testShop(database);
+    const names = async () =>
+      (await marco.list<Client>('/clients?q=r')).map(({ name }) => name);
+    expect(await names()).toHaveLength(4);
+    await olga.post('/clients', { name: 'Aaron' });
+    await olga.patch(`/clients/${clients.alvaro.id}`, { name: 'Zorro' });
+    await olga.patch(`/clients/${clients.chris.id}`, { name: 'Kit' });
+    await olga.delete(`/clients/${clients.ben.id}`);
+    expect(await names()).toEqual(['Aaron', 'Dan Reyes', 'Zorro']);
+  });
+});
+
 describe.each(databases)('the team on $name', (database) => {
   it('admits one barber for a code, however it is typed', async () => {
     const { server, olga } = await testShop(database);

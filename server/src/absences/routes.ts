@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import type { Routes } from '../context';
-import { listPage } from '../records/list';
+import { listOf } from '../records/list';
 import { pageOf, rangeOf, rangeQuery, timePosition } from '../records/pages';
 import { addRecordRoutes } from '../records/routes';
-import { ownRowsOnly, seenBy } from '../records/rows';
+import { seenBy } from '../records/rows';
 import { absence } from '../records/schemas';
 import { readerFor } from '../shops/session';
 import { absenceCommands } from './commands';
@@ -16,20 +16,22 @@ const schema = {
   response: pageOf(absence),
 };
 
+const listAbsences = listOf({
+  table: 'absences',
+  order: 'starts_at',
+  where: ($) =>
+    sql`ends_at > ${$.start} and starts_at < ${$.end} and ${seenBy($.only)}`,
+});
+
 export const absenceRoutes: Routes = async (app, { context }) => {
   addRecordRoutes(app, context, absenceCommands, absence);
 
   app.get('/absences', { schema }, async (request) => {
-    const { start, end } = rangeOf(request.query);
+    const range = rangeOf(request.query);
     const reader = await readerFor(context.store.db, request);
-    return listPage(reader, {
-      table: 'absences',
-      order: 'starts_at',
+    return listAbsences(reader, {
       position: timePosition(request.query),
-      where: [
-        sql`ends_at > ${start} and starts_at < ${end}`,
-        seenBy(ownRowsOnly(reader.actor)),
-      ],
+      range,
       toItem: toAbsence,
     });
   });

@@ -12,13 +12,16 @@ export const accountRoutes: Routes = async (app, { context }) => {
       schema: {
         tags: ['account'],
         summary: 'Delete the caller’s shop (with its name) or their account',
-        body: z.object({ shopName: name.optional() }),
+        body: z.object({
+          shopName: name.optional(),
+          accountToo: z.boolean().optional(),
+        }),
         response: noContent,
       },
     },
-    async ({ userId, body: { shopName } }, reply) => {
+    async ({ userId, body: { shopName, accountToo } }, reply) => {
       if (shopName) await deleteShop(context, userId, shopName);
-      else await deleteAccount(context, userId);
+      if (!shopName || accountToo) await deleteAccount(context, userId);
       await endSignIns(context, userId);
       return reply.code(204).send();
     },

@@ -2,14 +2,14 @@ import { appointmentUndo } from '@barbershop/rules/schemas/appointments';
 import { id } from '@barbershop/rules/schemas/fields';
 import { sql } from 'kysely';
 import type { Routes } from '../context';
-import { listPage } from '../records/list';
+import { listOf } from '../records/list';
 import { pageOf, rangeOf, rangeQuery, timePosition } from '../records/pages';
 import { addRecordRoutes, idParams } from '../records/routes';
-import { ownRowsOnly, seenBy } from '../records/rows';
+import { seenBy } from '../records/rows';
 import { appointment } from '../records/schemas';
 import { readerFor, writeAs } from '../shops/session';
 import { appointmentCommands, undoStatus } from './commands';
-import { LONGEST_APPOINTMENT, toAppointment } from './rows';
+import { LONGEST_APPOINTMENT } from './rows';
 
 const tags = ['appointments'];
 
@@ -31,24 +31,30 @@ const undoSchema = {
   response: { 200: appointment },
 };
 
+const listAppointments = listOf({
+  table: 'appointments',
+  order: 'starts_at',
+  column: 'record',
+  where: ($) =>
+    sql`starts_at < ${$.end} and ends_at > ${$.start} and ${seenBy($.only)}`,
+});
+
 export const appointmentRoutes: Routes = async (app, { context }) => {
   addRecordRoutes(app, context, appointmentCommands, appointment);
 
-  app.get('/appointments', { schema: listSchema }, async (request) => {
+  app.get('/appointments', { schema: listSchema }, async (request, reply) => {
     const { query } = request;
-    const { start, end } = rangeOf(query);
+    const range = rangeOf(query);
     const reader = await readerFor(context.store.db, request);
-    return listPage(reader, {
-      table: 'appointments',
-      order: 'starts_at',
-      position: timePosition(query, start - LONGEST_APPOINTMENT),
+    const { items, next } = await listAppointments(reader, {
+      position: timePosition(query, range.start - LONGEST_APPOINTMENT),
       matching: { member_id: query.memberId, client_id: query.clientId },
-      where: [
-        sql`starts_at < ${end} and ends_at > ${start}`,
-        seenBy(ownRowsOnly(reader.actor)),
-      ],
-      toItem: toAppointment,
+      range,
+      toItem: (row) => row.record,
     });
+    // The stored records are the reply's own JSON.
+    reply.type('application/json; charset=utf-8');
+    return `{"items":[${items.join()}],"next":${JSON.stringify(next)}}`;
   });
 
   app.post(

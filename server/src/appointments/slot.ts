@@ -15,7 +15,7 @@ type Wanted = Span & { shopId: string; memberId: string; id: string };
 const readLastHolder = prepared((db, $: Placeholders<Wanted>) =>
   db
     .selectFrom('appointments')
-    .selectAll()
+    .select('record')
     .where('shop_id', '=', $.shopId)
     .where('member_id', '=', $.memberId)
     .where('starts_at', '<', $.end)

@@ -3,6 +3,7 @@ import { RHYTHM_VISITS, usualWeeks } from '@barbershop/rules/clients';
 import { fromMinor } from '@barbershop/rules/money';
 import type { ClientFigures, Status } from '@barbershop/rules/records';
 import { sql } from 'kysely';
+import { toAppointment } from '../appointments/rows';
 import { type Placeholders, prepared } from '../db/prepared';
 import type { Db, FigureColumns } from '../db/tables';
 import { isoOrNull } from '../records/rows';
@@ -28,7 +29,7 @@ const readStatuses = prepared((db, $: Placeholders<OfClient>) =>
 const readLatestVisits = prepared((db, $: Placeholders<OfClient>) =>
   db
     .selectFrom('appointments')
-    .select(['starts_at', 'service_ids'])
+    .select(['starts_at', 'record'])
     .where(ofClient($))
     .where('status', '=', 'completed')
     .orderBy('starts_at', 'desc')
@@ -82,7 +83,7 @@ async function deriveFigures(
     averageRating: stars?.count ? stars.sum / stars.count : null,
     ratingCount: stars?.count ?? 0,
     totalSpent: fromMinor(spent, currency),
-    lastServiceIds: JSON.parse(visits[0]?.service_ids ?? '[]') as string[],
+    lastServiceIds: visits[0] ? toAppointment(visits[0]).serviceIds : [],
     usualWeeks: usualWeeks(visits.map((visit) => visit.starts_at)),
   };
   const spentBy = spending.map((row) => [

@@ -100,24 +100,21 @@ export interface ClientRow extends Synced, Editable, FigureColumns {
   search: string;
 }
 
-export interface AppointmentRow extends Synced, Editable {
+/**
+ * Appointments are read far more than anything else, so each is kept as the API
+ * sends it. The other columns repeat what is searched by. Write whole rows only.
+ */
+export interface AppointmentRow extends Synced, Pick<Editable, 'field_times'> {
   client_id: string;
   member_id: string;
-  service_ids: string;
   starts_at: number;
   ends_at: number;
   status: Status;
-  status_changed_at: number;
-  status_before_arrival: 'booked' | 'confirmed';
-  notes: string;
-  series_id: string | null;
   conflict: Flag;
   reminder_at: number;
   reminder_sent: Flag;
   soon_sent: Flag;
-  confirmation_sent_at: number | null;
-  cancellation_sent_at: number | null;
-  text_skipped: Flag;
+  record: string;
 }
 
 export interface AbsenceRow extends Synced, Editable {

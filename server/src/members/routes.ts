@@ -1,5 +1,5 @@
 import type { Routes } from '../context';
-import { listPage } from '../records/list';
+import { listOf } from '../records/list';
 import { pageOf, pageQuery, timePosition } from '../records/pages';
 import { addRecordRoutes } from '../records/routes';
 import { member } from '../records/schemas';
@@ -14,13 +14,13 @@ const schema = {
   response: pageOf(member),
 };
 
+const listMembers = listOf({ table: 'members', order: 'created_at' });
+
 export const memberRoutes: Routes = async (app, { context }) => {
   addRecordRoutes(app, context, memberCommands, member);
 
   app.get('/members', { schema }, async (request) =>
-    listPage(await readerFor(context.store.db, request), {
-      table: 'members',
-      order: 'created_at',
+    listMembers(await readerFor(context.store.db, request), {
       position: timePosition(request.query),
       toItem: toMember,
     }),

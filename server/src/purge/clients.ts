@@ -1,6 +1,7 @@
 import { DELETED_CLIENT } from '@barbershop/rules/clients';
 import { DAY } from '@barbershop/rules/time';
 import { sql } from 'kysely';
+import { amendAppointment, toAppointment } from '../appointments/rows';
 import type { Context } from '../context';
 import { type ShopWrite, writeShop } from '../shops/session';
 
@@ -28,12 +29,14 @@ async function clearClient(
     .where('id', '=', clientId)
     .execute();
   const theirs = sql<boolean>`shop_id = ${shopId} and client_id = ${clientId}`;
-  await db
-    .updateTable('appointments')
-    .set({ notes: '', rev })
+  const visits = await db
+    .selectFrom('appointments')
+    .selectAll()
     .where(theirs)
-    .where('notes', '<>', '')
     .execute();
+  for (const row of visits.filter((visit) => toAppointment(visit).notes)) {
+    await amendAppointment({ db, rev }, row, { notes: '' });
+  }
   await db
     .updateTable('ratings')
     .set({ note: '', rev })

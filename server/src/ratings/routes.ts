@@ -1,8 +1,8 @@
 import { id } from '@barbershop/rules/schemas/fields';
 import type { Routes } from '../context';
-import { listPage } from '../records/list';
+import { listOf } from '../records/list';
 import { pageOf, pageQuery, timePosition } from '../records/pages';
-import { ownRowsOnly, seenBy } from '../records/rows';
+import { seenBy } from '../records/rows';
 import { rating } from '../records/schemas';
 import { readerFor } from '../shops/session';
 import { toRating } from './rows';
@@ -17,16 +17,19 @@ const schema = {
   response: pageOf(rating),
 };
 
+const listRatings = listOf({
+  table: 'ratings',
+  order: 'updated_at',
+  where: ($) => seenBy($.only),
+});
+
 export const ratingRoutes: Routes = async (app, { context }) => {
   app.get('/ratings', { schema }, async (request) => {
     const { query } = request;
     const reader = await readerFor(context.store.db, request);
-    return listPage(reader, {
-      table: 'ratings',
-      order: 'updated_at',
+    return listRatings(reader, {
       position: timePosition(query),
       matching: { client_id: query.clientId, id: query.appointmentId },
-      where: [seenBy(ownRowsOnly(reader.actor))],
       toItem: toRating,
     });
   });

@@ -1,38 +1,76 @@
 import type { Page } from '@barbershop/rules/protocol';
-import type { Expression, SqlBool } from 'kysely';
+import type { Span } from '@barbershop/rules/time';
+import { type Expression, sql, type SqlBool } from 'kysely';
+import { type Placeholders, prepared, type Statement } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import type { Reader } from '../shops/session';
 import { type Position, sortsAfter, toPage } from './pages';
-import { anyTable, type ShopTable } from './rows';
+import { anyTable, ownRowsOnly, type ShopTable } from './rows';
 
-export interface Listing<Name extends ShopTable, Item> {
+type Args = Position<unknown> &
+  Partial<Span> & { shopId: string; only: string | null };
+type Columns = Record<string, unknown>;
+
+export interface Listing<Name extends ShopTable> {
   table: Name;
   order: keyof Tables[Name] & string;
-  position: Position<unknown>;
-  /** Columns that must equal a value; those left undefined are not filtered. */
-  matching?: Partial<Tables[Name]>;
-  where?: Expression<SqlBool>[];
-  toItem(row: Tables[Name]): Item;
+  /** The only column that items are made from, if there is just one. */
+  column?: keyof Tables[Name] & string;
+  where?($: Placeholders<Args>): Expression<SqlBool>;
 }
 
-/** One page of a shop's rows. */
-export async function listPage<Name extends ShopTable, Item>(
-  { db, shopId }: Reader,
-  { table, order, position, matching, where = [], toItem }: Listing<Name, Item>,
-): Promise<Page<Item>> {
-  const rows = await anyTable(db)
-    .selectFrom(table as string)
-    .selectAll()
-    .where((eb) =>
-      eb.and([
-        eb.and({ ...matching, shop_id: shopId }),
-        sortsAfter(order, position),
-        ...where,
-      ]),
-    )
-    .orderBy(order as string)
-    .orderBy('id')
-    .limit(position.limit + 1)
-    .execute();
-  return toPage(rows as unknown as Tables[Name][], position, order, toItem);
+export interface ListRequest<Row, Item> {
+  position: Position<unknown>;
+  range?: Span;
+  /** Columns that must equal a value; those left undefined are not filtered. */
+  matching?: Partial<Row>;
+  toItem(row: Row): Item;
+}
+
+export type List<Row> = <Item>(
+  reader: Reader,
+  request: ListRequest<Row, Item>,
+) => Promise<Page<Item>>;
+
+/** Reads a shop's rows a page at a time. */
+export function listOf<Name extends ShopTable>({
+  table,
+  order,
+  column,
+  where,
+}: Listing<Name>): List<Tables[Name]> {
+  const build = (filters: string[]) =>
+    prepared((db, $: Placeholders<Args & Columns>) =>
+      anyTable(db)
+        .selectFrom(table as string)
+        .$call((query) =>
+          column
+            ? query.select(['id', order, column] as string[])
+            : query.selectAll(),
+        )
+        .where('shop_id', '=', $.shopId)
+        .where((eb) =>
+          eb.and(filters.map((name) => eb(name, '=', $[`is ${name}`]))),
+        )
+        .where(sortsAfter(order, $))
+        .where(where?.($) ?? sql<SqlBool>`true`)
+        .orderBy(order as string)
+        .orderBy('id')
+        .limit(sql<number>`${$.limit} + 1`),
+    );
+  // One statement for each set of filters, so that each can use its own index.
+  const statements = new Map<string, Statement<Args & Columns, unknown>>();
+
+  return async ({ db, shopId, actor }, request) => {
+    const { position, range, toItem } = request;
+    const matching: Columns = request.matching ?? {};
+    const filters = Object.keys(matching).filter((name) => matching[name]);
+    const read = statements.get(filters.join()) ?? build(filters);
+    statements.set(filters.join(), read);
+    const only = ownRowsOnly(actor);
+    const args: Args & Columns = { ...position, ...range, shopId, only };
+    for (const name of filters) args[`is ${name}`] = matching[name];
+    const rows = await read(db, args);
+    return toPage(rows as Tables[Name][], position, order, toItem);
+  };
 }

@@ -5,11 +5,15 @@ import type { NotificationKind } from '@barbershop/rules/records';
 import { SOON_LEAD } from '@barbershop/rules/status';
 import { HOUR } from '@barbershop/rules/time';
 import { sql } from 'kysely';
+import { amendAppointment } from '../appointments/rows';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { type ShopWrite, writeShop } from '../shops/session';
 
-const MARKS = { reminder: 'reminder_sent', soon: 'soon_sent' } as const;
+const MARKS = {
+  reminder: { column: 'reminder_sent', field: 'reminderSent' },
+  soon: { column: 'soon_sent', field: 'soonSent' },
+} as const;
 const KINDS = ['reminder', 'soon'] as const satisfies NotificationKind[];
 
 /** Awaited appointments, not yet begun, whose notification of this kind is owed. */
@@ -30,7 +34,7 @@ const due = (db: Db, kind: NotificationKind, now: number) =>
       now + (kind === 'soon' ? SOON_LEAD : LIMITS.leadHours.max * HOUR),
     )
     .$if(kind === 'reminder', (query) => query.where('reminder_at', '<=', now))
-    .where(MARKS[kind], '=', 0)
+    .where(MARKS[kind].column, '=', 0)
     .where('conflict', '=', 0)
     .where('clients.deleted_at', 'is', null)
     .where('members.active', '=', 1);
@@ -41,10 +45,12 @@ async function notify(
   kind: NotificationKind,
 ): Promise<void> {
   const bookings = await due(db, kind, now)
-    .select(['booking.id', 'member_id', 'starts_at', 'clients.name'])
+    .selectAll('booking')
+    .select('clients.name')
     .where('booking.shop_id', '=', shopId)
     .execute();
-  for (const { id, member_id, starts_at, name } of bookings) {
+  for (const row of bookings) {
+    const { id, member_id, starts_at, name } = row;
     await db
       .insertInto('notifications')
       .values({
@@ -58,13 +64,7 @@ async function notify(
         starts_at,
       })
       .execute();
-    await db
-      .updateTable('appointments')
-      .set(MARKS[kind], 1)
-      .set({ rev })
-      .where('shop_id', '=', shopId)
-      .where('id', '=', id)
-      .execute();
+    await amendAppointment({ db, rev }, row, { [MARKS[kind].field]: true });
   }
 }
 

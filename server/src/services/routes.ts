@@ -1,5 +1,5 @@
 import type { Routes } from '../context';
-import { listPage } from '../records/list';
+import { listOf } from '../records/list';
 import { pageOf, pageQuery, textPosition } from '../records/pages';
 import { addRecordRoutes } from '../records/routes';
 import { service } from '../records/schemas';
@@ -14,14 +14,14 @@ const schema = {
   response: pageOf(service),
 };
 
+const listServices = listOf({ table: 'services', order: 'name' });
+
 export const serviceRoutes: Routes = async (app, { context }) => {
   addRecordRoutes(app, context, serviceCommands, service);
 
   app.get('/services', { schema }, async (request) => {
     const reader = await readerFor(context.store.db, request);
-    return listPage(reader, {
-      table: 'services',
-      order: 'name',
+    return listServices(reader, {
       position: textPosition(request.query),
       toItem: (row) => toService(row, reader.shop),
     });

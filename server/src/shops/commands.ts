@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { reminderTime } from '@barbershop/rules/appointments';
 import { DEFAULT_TEMPLATES } from '@barbershop/rules/messages';
 import { compareAmounts, toAmount } from '@barbershop/rules/money';
 import type { Shop } from '@barbershop/rules/records';
@@ -9,9 +10,9 @@ import {
   type ShopPatch,
   shopPatch,
 } from '@barbershop/rules/schemas/shops';
-import { HOUR, iso } from '@barbershop/rules/time';
-import { sql } from 'kysely';
+import { iso } from '@barbershop/rules/time';
 import { lockUserWithoutShop } from '../account/user';
+import { amendAppointment } from '../appointments/rows';
 import { refreshAllFigures } from '../clients/figures';
 import type { Context } from '../context';
 import { addMember } from '../members/commands';
@@ -90,16 +91,17 @@ async function changeCurrency(session: Session, shop: Shop): Promise<void> {
 }
 
 async function moveReminders(session: Session, shop: Shop): Promise<void> {
-  await session.db
-    .updateTable('appointments')
-    .set({
-      reminder_at: sql`starts_at - ${shop.reminderLeadHours * HOUR}`,
-      rev: session.rev,
-    })
+  const rows = await session.db
+    .selectFrom('appointments')
+    .selectAll()
     .where('shop_id', '=', shop.id)
     .where('starts_at', '>', session.now)
     .where('reminder_sent', '=', 0)
     .execute();
+  for (const row of rows) {
+    const reminderAt = reminderTime(iso(row.starts_at), shop);
+    await amendAppointment(session, row, { reminderAt });
+  }
 }
 
 export const shopCommands: Commands<Shop, never, ShopPatch> = {

@@ -22,6 +22,7 @@ export interface Reader extends InShop {
 /** How far the shop's history has come, and how far back it can be told. */
 export interface History {
   epoch: string;
+  foundedAt: number;
   revision: number;
   oldestRevision: number;
 }
@@ -69,7 +70,7 @@ const readMembership = prepared((db, $: Placeholders<{ userId: string }>) =>
   activeMember(db, $)
     .innerJoin('shops', 'shops.id', 'members.shop_id')
     .select(['members.id', 'role', 'shop_id', 'currency', 'time_zone'])
-    .select(['revision', 'oldest_revision'])
+    .select(['revision', 'oldest_revision', 'shops.created_at'])
     .select(
       sql<string>`(select value from settings where key = 'epoch')`.as('epoch'),
     ),
@@ -108,6 +109,7 @@ export async function readerFor(
     actor: { id: row.id, role: row.role },
     shop: { currency: row.currency, timeZone: row.time_zone },
     epoch: row.epoch,
+    foundedAt: row.created_at,
     revision: row.revision,
     oldestRevision: row.oldest_revision,
   };
