@@ -10,6 +10,7 @@ import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
 import { pickDay, useAgenda } from '@/src/store/useAgenda';
 import { LoadBar } from './LoadBar';
+import { WeekdayLabel } from './WeekdayLabel';
 
 interface Props {
   day: Day;
@@ -62,14 +63,7 @@ export const DayTile = memo(function DayTile({
           },
         ]}
       >
-        <Text
-          variant="label"
-          color={selected ? 'onPrimary' : 'soft'}
-          maxFontSizeMultiplier={1.15}
-          style={styles.weekday}
-        >
-          {formatDay(day, 'EEE')}
-        </Text>
+        <WeekdayLabel day={day} onInk={selected} />
         <Text
           variant="subheading"
           color={selected ? 'onPrimary' : closed ? 'soft' : 'ink'}
@@ -101,7 +95,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.tile,
   },
-  weekday: { letterSpacing: 0.3 },
   number: { lineHeight: 22, marginBottom: 2 },
   flag: {
     position: 'absolute',

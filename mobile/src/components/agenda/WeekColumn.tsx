@@ -16,6 +16,8 @@ import { bareTime, lengthInWords, standingOf } from '@/src/lib/agenda/words';
 import { clientName } from '@/src/lib/lookups';
 
 import { Cover } from './Cover';
+import { WeekdayLabel } from './WeekdayLabel';
+
 export const COLUMN_HEAD = 48;
 
 interface Props {
@@ -68,14 +70,7 @@ export function WeekColumn({
           isToday && { backgroundColor: colors.primary },
         ]}
       >
-        <Text
-          variant="label"
-          color={isToday ? 'onPrimary' : 'soft'}
-          maxFontSizeMultiplier={1.2}
-          style={styles.weekday}
-        >
-          {formatDay(day, 'EEE')}
-        </Text>
+        <WeekdayLabel day={day} onInk={isToday} />
         <Text
           variant="item"
           color={isToday ? 'onPrimary' : 'ink'}
@@ -117,16 +112,8 @@ export function WeekColumn({
                 style={[styles.words, { color: tints.good.text }]}
               >
                 {bareTime(format.time(gap.start))}
-              </Text>
-            )}
-            {lasts(gap, wide ? 45 : 60) && (
-              <Text
-                variant="small"
-                center
-                maxFontSizeMultiplier={1.2}
-                style={[styles.words, { color: tints.good.text }]}
-              >
-                {lengthInWords(gap.end - gap.start)}
+                {lasts(gap, wide ? 45 : 60) &&
+                  `\n${lengthInWords(gap.end - gap.start)}`}
               </Text>
             )}
           </View>
@@ -166,7 +153,6 @@ const styles = StyleSheet.create({
     marginBottom: SPACE.xs,
     borderRadius: RADIUS.tile,
   },
-  weekday: { letterSpacing: 0 },
   day: { flex: 1, borderRadius: RADIUS.block },
   stretch: {
     position: 'absolute',
@@ -179,6 +165,6 @@ const styles = StyleSheet.create({
   gap: { borderWidth: 1, paddingTop: 1 },
   block: { borderTopWidth: 1, borderBottomWidth: 1 },
   beside: { left: '60%' },
-  words: { fontSize: 11, lineHeight: 14 },
+  words: { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
   client: { paddingHorizontal: 6, paddingTop: 2 },
 });
