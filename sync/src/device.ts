@@ -149,7 +149,10 @@ export class Device {
     return this.becomeMember({ method: 'POST', path: '/invites/redeem', body });
   }
 
-  async deleteMyData(body: { shopName?: string }): Promise<void> {
+  async deleteMyData(body: {
+    shopName?: string;
+    accountToo?: boolean;
+  }): Promise<void> {
     const { session } = this;
     await this.request({ method: 'POST', path: '/account/delete', body });
     await this.signOut();

@@ -37,12 +37,9 @@ export async function signOut(): Promise<void> {
 
 /** An owner names the shop, and keeps the sign-in unless `accountToo`. */
 export async function eraseMyData(
-  body: { shopName?: string },
-  accountToo = false,
+  body: Parameters<typeof device.deleteMyData>[0],
 ): Promise<void> {
-  if (accountToo)
-    await device.request({ method: 'POST', path: '/account/delete', body });
-  await device.deleteMyData(accountToo ? {} : body);
+  await device.deleteMyData(body);
   toast(t('settings.erase.done'));
 }
 

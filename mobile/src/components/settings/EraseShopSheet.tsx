@@ -24,8 +24,8 @@ export function EraseShopSheet({ shop, onClose }: Props): ReactElement {
     shopName: '',
     accountToo: false,
   });
-  const erase = submit(({ shopName, accountToo }) =>
-    eraseMyData({ shopName }, accountToo).catch(blame('shopName', 400, 422)),
+  const erase = submit((body) =>
+    eraseMyData(body).catch(blame('shopName', 400, 422)),
   );
   return (
     <Sheet
