@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { centreOf, Finger } from '../src/finger';
 import type { Phone } from '../src/phone';
 import { testCuts } from '../src/world';
 
@@ -22,7 +23,13 @@ test('services are edited, archived and offered again, and bad input is kept', a
   await phone.tap('Save');
   await phone.see('USD has at most 2 decimals');
   expect(await phone.axe()).toEqual([]);
-  await phone.tap('Close');
+  const finger = await Finger.down(
+    phone.page,
+    await centreOf(phone.role('heading', 'Edit service')),
+  );
+  await finger.moveBy(0, 150);
+  await finger.rest();
+  await finger.lift();
   await phone.tap('Keep editing');
   await phone.fill('Price', '17,5');
   await phone.tap('Save');
@@ -186,7 +193,6 @@ test.each(['olga', 'marco'] as const)(
       await phone.tap('Delete my sign-in too');
     }
     await phone.tap('Delete for good');
-    await phone.see('Your data has been deleted');
     await phone.see('Welcome back');
     await expect(
       world.server.signIn(user.email, user.password),

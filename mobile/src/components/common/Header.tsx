@@ -33,7 +33,7 @@ export function Header({
             onPress={() => (back === true ? goBack() : back())}
           />
         ) : (
-          leading
+          (leading ?? <View style={styles.spacer} />)
         )}
       </View>
       <View style={styles.titles}>
@@ -58,7 +58,9 @@ export function Header({
           </Text>
         )}
       </View>
-      <View style={[styles.side, styles.end]}>{actions}</View>
+      <View style={[styles.side, styles.end]}>
+        <View style={[styles.spacer, styles.end]}>{actions}</View>
+      </View>
     </View>
   );
 }
@@ -70,7 +72,9 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: SPACE.sm,
   },
-  side: { flexGrow: 1, flexDirection: 'row', minWidth: TARGET },
+  side: { flexGrow: 1, flexDirection: 'row' },
+  // An empty side is as wide as a button, which keeps the title centred.
+  spacer: { flexDirection: 'row', minWidth: TARGET },
   end: { justifyContent: 'flex-end' },
   titles: { flexShrink: 1, paddingHorizontal: SPACE.xs },
 });

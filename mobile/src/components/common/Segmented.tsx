@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.tile,
   },
   on: { boxShadow: SHADOW.card },

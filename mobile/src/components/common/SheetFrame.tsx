@@ -7,14 +7,17 @@ import {
   Pressable,
   StyleSheet,
   View,
+  type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
+import { useCoveredSheet } from '@/src/hooks/useTopLayer';
 import { t } from '@/src/i18n';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { usePullDown } from './usePullDown';
 
 export interface SheetFrameProps {
   visible?: boolean;
@@ -40,6 +43,8 @@ export function SheetFrame({
 }: SheetFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { pulled, grip } = usePullDown(onClose);
+  const covered = useCoveredSheet(visible);
   return (
     <Modal
       transparent
@@ -48,6 +53,7 @@ export function SheetFrame({
       supportedOrientations={['portrait', 'landscape']}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
+      aria-hidden={Platform.OS === 'web' && covered}
       visible={visible}
       onRequestClose={onClose}
       onDismiss={onDismiss}
@@ -73,24 +79,31 @@ export function SheetFrame({
               backgroundColor: colors.page,
               borderColor: colors.line,
               paddingBottom: insets.bottom,
+              top: pulled,
             },
           ]}
         >
-          <View
-            style={[styles.handle, { backgroundColor: colors.fillStrong }]}
-          />
-          <View style={styles.head}>
-            <View style={styles.titles}>
-              <Text
-                role="heading"
-                variant="heading"
-                maxFontSizeMultiplier={1.4}
-              >
-                {title}
-              </Text>
-              {!!subtitle && <Text color="soft">{subtitle}</Text>}
+          <View {...grip} style={styles.grip}>
+            <View
+              style={[styles.handle, { backgroundColor: colors.fillStrong }]}
+            />
+            <View style={styles.head}>
+              <View style={styles.titles}>
+                <Text
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {title}
+                </Text>
+                {!!subtitle && <Text color="soft">{subtitle}</Text>}
+              </View>
+              <IconButton
+                icon={X}
+                label={t('common.close')}
+                onPress={onClose}
+              />
             </View>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </View>
           {children}
         </View>
@@ -110,6 +123,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
+  // A browser would take the drag for a scroll or a text selection.
+  grip: { touchAction: 'none', userSelect: 'none' } as ViewStyle,
   tall: { flexGrow: 1 },
   handle: {
     alignSelf: 'center',

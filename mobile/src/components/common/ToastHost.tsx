@@ -46,7 +46,9 @@ export function ToastHost({
         ]}
       >
         <View role="alert" style={styles.message}>
-          <Icon size={20} color={colors[ink]} />
+          <View>
+            <Icon size={20} color={colors[ink]} />
+          </View>
           <Text variant="strong" color={ink} style={styles.text}>
             {message}
           </Text>

@@ -8,6 +8,7 @@ import type {
 import Coffee from 'lucide-react-native/icons/coffee';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
 import { Chip } from '@/src/components/common/Chip';
@@ -15,6 +16,7 @@ import { Row } from '@/src/components/common/Row';
 import { Section } from '@/src/components/common/Section';
 import { Sheet } from '@/src/components/common/Sheet';
 import { Toggle } from '@/src/components/common/Toggle';
+import { SPACE } from '@/src/constants/theme';
 import { WEEK, weekdayName, withBreak } from '@/src/lib/week-editing';
 import { PeriodRow } from './PeriodRow';
 
@@ -94,12 +96,13 @@ export function DayHoursSheet({
         />
       )}
       <Section title={t('shop.hours.copy')}>
-        <Row wrap>
+        <Row wrap gap={SPACE.xs}>
           {WEEK.filter((day) => day !== weekday).map((day) => (
             <Chip
               key={day}
               label={weekdayName(day, 'EEE')}
               aria-label={weekdayName(day)}
+              style={styles.day}
               selected={copies.includes(day)}
               onPress={() =>
                 setCopies(
@@ -115,3 +118,7 @@ export function DayHoursSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+});

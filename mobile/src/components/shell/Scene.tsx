@@ -22,5 +22,6 @@ export const sceneLayout =
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  covered: { visibility: 'hidden' } as ViewStyle,
+  // Unlike `visibility`, it is not inherited, so nothing inside is restyled.
+  covered: { contentVisibility: 'hidden' } as ViewStyle,
 });
