@@ -138,9 +138,8 @@ test('figures cover the whole history, and offline the list says that it is shor
   await phone.setOffline(false);
   await phone.seeNo('showing only recent visits');
   await phone.control(/^Tue 2 Feb 2027/).scrollIntoViewIfNeeded();
-  await phone
-    .control(/^Wed 1 Jul 2026.*Dee.*Brought coffee.*\$40\.00/)
-    .waitFor();
+  await phone.tap(/^Wed 1 Jul 2026.*Dee.*Brought coffee.*\$40\.00/);
+  await phone.see('Paid in cash');
 });
 
 test('a barber sees the shop’s counts, but only their own visits and takings', async () => {

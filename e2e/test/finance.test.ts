@@ -73,3 +73,28 @@ test('a barber sees only their own payments, and cannot void them', async () => 
   await phone.see('Paid by');
   expect(await phone.control('Void payment').count()).toBe(0);
 });
+
+test('a voided payment leads to its appointment, which can be charged again', async () => {
+  const { openPhone, olga, marco, clients, book } = await testCuts();
+  const { id } = await book({
+    barber: marco,
+    client: clients.ben,
+    at: '2027-02-09 10:00',
+  });
+  const wrong = await pay(marco, '51', {
+    appointmentId: id,
+    discount: '2',
+    tip: '3',
+  });
+  await olga.patch(`/payments/${wrong.id}`, { voided: true });
+  const phone = await openPhone({ as: olga });
+  await phone.tap('Finance');
+  await phone.tap(/^Ben Carter.*Voided/);
+  for (const amount of ['$51.00', '-$2.00', '$3.00', '$52.00'])
+    await phone.see(amount);
+  await phone.tap('View appointment');
+  await phone.tap('Charge again');
+  await phone.tap('Charge $15.00');
+  await phone.tap('Done');
+  await expect.poll(() => income(phone)).toContain('$15.00 1 payment');
+});

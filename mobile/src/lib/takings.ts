@@ -1,4 +1,5 @@
-import type { Day, Payment } from '@barbershop/rules/records';
+import { negate } from '@barbershop/rules/money';
+import type { Amount, Day, Payment } from '@barbershop/rules/records';
 import { daySpan, iso } from '@barbershop/rules/time';
 import type { Book } from '@barbershop/sync/book';
 import { t } from '@/src/i18n';
@@ -21,6 +22,19 @@ export function paymentsOn(
 
 export const itemNames = (payment: Payment): string =>
   payment.items.map((item) => item.name).join(' + ');
+
+/** The items, then the discount and the tip if there were any. */
+export const paidLines = ({
+  items,
+  discount,
+  tip,
+}: Payment): { name: string; price: Amount }[] => [
+  ...items,
+  ...[
+    { name: t('finance.discount'), price: negate(discount) },
+    { name: t('finance.tip'), price: tip },
+  ].filter(({ price }) => Number(price) !== 0),
+];
 
 export const payerName = (book: Book, { clientId }: Payment): string =>
   clientId ? clientName(book, clientId) : t('finance.walkIn');

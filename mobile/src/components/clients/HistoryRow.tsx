@@ -7,6 +7,7 @@ import { Text } from '@/src/components/common/Text';
 import { PaymentRow } from '@/src/components/finance/PaymentRow';
 import { RecordRow } from '@/src/components/common/RecordRow';
 import { t } from '@/src/i18n';
+import { appointmentHref } from '@/src/lib/appointment-href';
 import type { HistoryEntry } from '@/src/lib/client-history';
 import { formatFor } from '@/src/lib/format';
 import { barberName, serviceNames } from '@/src/lib/lookups';
@@ -44,7 +45,7 @@ export function HistoryRow({ book, entry }: Props): ReactElement {
           ? `${t('clients.detail.stars', { count: rating.stars })} ${rating.note}`
           : '',
       ]}
-      onPress={() => router.push(`/appointment/${booking.id}`)}
+      onPress={() => router.push(appointmentHref(booking.id))}
     >
       {payment && (
         <Text variant="item" tabular>

@@ -1,4 +1,3 @@
-import { negate } from '@barbershop/rules/money';
 import type { Payment } from '@barbershop/rules/records';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
@@ -10,8 +9,9 @@ import { HeroCard } from '@/src/components/common/HeroCard';
 import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { t } from '@/src/i18n';
+import { appointmentHref } from '@/src/lib/appointment-href';
 import { barberName } from '@/src/lib/lookups';
-import { payerName } from '@/src/lib/takings';
+import { paidLines, payerName } from '@/src/lib/takings';
 import { Fact } from '@/src/components/common/Fact';
 
 export function Receipt({ payment }: { payment: Payment }): ReactElement {
@@ -21,7 +21,7 @@ export function Receipt({ payment }: { payment: Payment }): ReactElement {
   const booking = useBook((book) =>
     book.appointments.get(payment.appointmentId ?? ''),
   );
-  const { items, discount, tip, total, method, paidAt, voided } = payment;
+  const { total, method, paidAt, voided } = payment;
   return (
     <>
       {voided && (
@@ -38,18 +38,9 @@ export function Receipt({ payment }: { payment: Payment }): ReactElement {
         detail={`${format.date(paidAt, 'EEE d MMM yyyy')} · ${format.time(paidAt)}`}
       />
       <Card>
-        {items.map(({ name, price }, index) => (
+        {paidLines(payment).map(({ name, price }, index) => (
           <Fact key={index} label={name} value={format.money(price)} />
         ))}
-        {Number(discount) > 0 && (
-          <Fact
-            label={t('finance.discount')}
-            value={format.money(negate(discount))}
-          />
-        )}
-        {Number(tip) > 0 && (
-          <Fact label={t('finance.tip')} value={format.money(tip)} />
-        )}
       </Card>
       <Card>
         <Fact label={t('finance.client')} value={payer} />
@@ -63,7 +54,7 @@ export function Receipt({ payment }: { payment: Payment }): ReactElement {
         <Button
           kind="secondary"
           label={t('finance.payment.appointment')}
-          onPress={() => router.dismissTo(`/appointment/${booking.id}`)}
+          onPress={() => router.dismissTo(appointmentHref(booking.id))}
         />
       )}
     </>

@@ -7,6 +7,7 @@ import { useBook } from '@/src/hooks/useBook';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useNow';
 import { useZodForm } from '@/src/hooks/useZodForm';
+import { catchSecondTap } from '@/src/lib/booking/second-tap';
 import {
   clientFields,
   clientForm,
@@ -49,6 +50,7 @@ export function useClientForm(): ClientForm {
       await save([{ table: 'clients', id, create: fields }]);
       leave(() => router.replace(`/client/${id}`));
     }
+    catchSecondTap();
     haptics.success();
   });
 

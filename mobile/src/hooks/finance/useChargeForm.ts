@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useHoldTexts } from '@/src/hooks/texts/useHoldTexts';
 import { useBook } from '@/src/hooks/useBook';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { useZodForm } from '@/src/hooks/useZodForm';
+import { catchSecondTap } from '@/src/lib/booking/second-tap';
 import {
   chargeForm,
   paymentFrom,
@@ -31,6 +32,8 @@ export function useChargeForm(paymentId: string, sale: Sale): ChargeForm {
   });
   useLeaveGuard(dirty);
   useHoldTexts();
+  // Charge sits where "Complete & charge" was, and only the owner can void.
+  useLayoutEffect(catchSecondTap, []);
 
   const charge = submit(async (values) => {
     // A second tap can arrive after the save and before the next frame.
