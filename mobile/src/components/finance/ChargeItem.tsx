@@ -58,6 +58,6 @@ export function ChargeItem({
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
-  price: { width: '36%' },
+  price: { width: '42%' },
   remove: { marginRight: -SPACE.md },
 });
