@@ -10,7 +10,7 @@ import {
   instantFrom,
   type Span,
 } from '@barbershop/rules/time';
-import { diaryOf, type Book } from '@barbershop/sync/book';
+import { rowsWithin, type Book } from '@barbershop/sync/book';
 import { popularServices } from './suggestions';
 
 export const DAY_PARTS = ['any', 'morning', 'afternoon', 'evening'] as const;
@@ -50,9 +50,14 @@ function timesOn(book: Book, day: Day, search: TimeSearch): FreeTime[] {
   // A gap is worth keeping if the shop's most booked service fits in it.
   const usableMinutes = popularServices(book)[0]?.durationMin;
   const around = { start: start - DAY, end: end + DAY };
+  const nearby = {
+    shop: book.shop,
+    absences: rowsWithin(book.absences, around),
+    appointments: rowsWithin(book.appointments, around),
+  };
   const byStart = new Map<number, FreeTime>();
   for (const barber of search.barbers) {
-    const diary = diaryOf(book, barber, around);
+    const diary = { ...nearby, member: barber };
     for (const time of freeTimes(diary, { ...search, range, usableMinutes })) {
       const rival = byStart.get(time.start);
       if (!rival || (time.tidy && !rival.tidy)) byStart.set(time.start, time);
