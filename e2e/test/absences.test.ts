@@ -139,6 +139,9 @@ test('a sick barber’s day is rehomed a tap a booking, and the texts queue up',
     ]);
   expect(phone.shares).toEqual([]);
   expect(await phone.axe()).toEqual([]);
+  await choose(phone, 'Dan', /Dan Reyes/);
+  await phone.see('During time off');
+  await phone.tap('Back');
   await phone.tap('Send 3 texts');
   await phone.see('Texts to send');
 });

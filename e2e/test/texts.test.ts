@@ -152,6 +152,8 @@ test('Texts to send takes one tap a text, and one text a series', async () => {
   await phone.see('No texts waiting');
   await phone.tap('Undo');
   await phone.see('3 waiting');
+  await phone.tap(/^Álvaro.*Sat 13 Feb/);
+  await phone.see('Saturday 13 Feb');
 });
 
 test('the owner edits a template with chips, a preview and a part count', async () => {

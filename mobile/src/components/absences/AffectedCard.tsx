@@ -12,6 +12,7 @@ import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { t } from '@/src/i18n';
 import type { AffectedFilter } from '@/src/lib/affected';
+import { appointmentHref } from '@/src/lib/appointment-href';
 import { barberName, clientName, serviceNames } from '@/src/lib/lookups';
 import { cancellation, saveOrExplain } from '@/src/services/appointments';
 import { Outcome } from './Outcome';
@@ -37,7 +38,7 @@ export function AffectedCard({
   const when = `${format.date(was.start)}, ${format.time(was.start)}`;
   return (
     <Card role="group" aria-label={`${name}, ${when}`} style={styles.card}>
-      <Tap onPress={() => router.push(`/appointment/${was.id}`)}>
+      <Tap onPress={() => router.push(appointmentHref(was.id))}>
         <Text variant="label" color="soft">
           {when}
         </Text>

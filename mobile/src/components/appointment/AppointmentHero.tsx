@@ -21,7 +21,8 @@ import { priceOf } from '@/src/lib/booking/wording';
 import { HeroFact } from './HeroFact';
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
-const ROOMY = 380;
+/** Largest first: a narrow phone and a long range of times each take one step down. */
+const TIME_SIZES = ['display', 'title', 'heading'] as const;
 
 function dayInWords(start: string, now: number, format: Format): string {
   const [day, today] = [format.dayOf(start), format.dayOf(now)];
@@ -68,7 +69,7 @@ export function AppointmentHero({
         </ThemeContext>
       </Row>
       <Text
-        variant={width >= ROOMY && times.length < 15 ? 'display' : 'title'}
+        variant={TIME_SIZES[Number(width < 380) + Number(times.length > 14)]}
         color="onHero"
         style={booking.status === 'cancelled' && styles.struck}
       >

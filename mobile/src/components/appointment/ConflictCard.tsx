@@ -1,8 +1,4 @@
-import { minutesLong } from '@barbershop/rules/appointments';
-import { slotProblem } from '@barbershop/rules/availability';
 import type { Appointment } from '@barbershop/rules/records';
-import { spanOf } from '@barbershop/rules/time';
-import { diaryOf } from '@barbershop/sync/book';
 import type { ReactElement } from 'react';
 import { NearestTimes } from '@/src/components/booking/NearestTimes';
 import { Button } from '@/src/components/common/Button';
@@ -12,8 +8,7 @@ import { useBook } from '@/src/hooks/useBook';
 import { useNow } from '@/src/hooks/useNow';
 import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
-import { nearestFree, type Destination } from '@/src/lib/moves';
-import { explainSlot } from '@/src/lib/slot-reason';
+import { waysOut } from '@/src/lib/conflicts';
 import { toastError } from '@/src/lib/toast';
 import { moveAndText } from '@/src/services/move';
 
@@ -25,14 +20,9 @@ export function ConflictCard({
   const { tints } = useTheme();
   const book = useBook((whole) => whole);
   const now = useNow();
-  const { id, memberId } = booking;
-  const slot = { id, memberId, ...spanOf(booking) };
-  const member = book.members.get(memberId);
-  const problem = member && slotProblem(diaryOf(book, member, slot), slot);
-  const wanted = { ...slot, minutes: minutesLong(booking), exceptId: id };
-  const times = problem ? nearestFree(book, wanted, now) : [];
-  const move = (to: Destination): void =>
-    void moveAndText(booking, to).then(
+  const { obstacle, times } = waysOut(book, booking, now);
+  const move = (start: number): void =>
+    void moveAndText(booking, { memberId: booking.memberId, start }).then(
       (refusal) => refusal && toastError(refusal),
       toastError,
     );
@@ -40,21 +30,19 @@ export function ConflictCard({
     <Card accent={tints.bad.edge}>
       <Text variant="item">{t('appointment.conflict.title')}</Text>
       <Text color="soft">
-        {problem
-          ? explainSlot(book, problem, slot)
-          : t('appointment.conflict.freeAgain')}
+        {obstacle ?? t('appointment.conflict.freeAgain')}
       </Text>
-      {!problem && (
+      {!obstacle && (
         <Button
           small
           label={t('appointment.conflict.keepTime')}
-          onPress={() => move(slot)}
+          onPress={() => move(Date.parse(booking.start))}
         />
       )}
-      {times.length > 0 && (
+      {!!obstacle && times.length > 0 && (
         <>
           <Text variant="strong">{t('appointment.conflict.pick')}</Text>
-          <NearestTimes times={times} onPick={move} />
+          <NearestTimes times={times} onPick={({ start }) => move(start)} />
         </>
       )}
     </Card>

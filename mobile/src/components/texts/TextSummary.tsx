@@ -8,6 +8,7 @@ import { Text } from '@/src/components/common/Text';
 import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { t } from '@/src/i18n';
+import { appointmentHref } from '@/src/lib/appointment-href';
 import { barberName, clientName } from '@/src/lib/lookups';
 import type { OwedText } from '@/src/lib/owed-texts';
 
@@ -24,7 +25,7 @@ export function TextSummary({
   const more = appointmentIds.length - 1;
   return (
     <Tap
-      onPress={() => router.push(`/appointment/${first.id}`)}
+      onPress={() => router.push(appointmentHref(first.id))}
       style={styles.summary}
     >
       <Row wrap gap={6}>

@@ -16,7 +16,7 @@ export const appointment = {
   openClient: 'Opens the client',
   call: 'Call',
   callFailed: 'This device cannot make calls',
-  firstVisit: 'First visit',
+  firstVisit: 'New',
   visits_one: '{{count}} visit',
   visits_other: '{{count}} visits',
   noShows_one: '{{count}} no-show',
