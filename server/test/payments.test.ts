@@ -132,6 +132,9 @@ describe.each(databases)('charging on $name', (database) => {
       usualWeeks: 3,
       totalSpent: '45.00',
     });
+    const his = `?clientId=${ten.client.id}&limit=2`;
+    expect(await olga.list(`/appointments${his}`)).toHaveLength(6);
+    expect(await olga.list(`/payments${his}`)).toHaveLength(3);
   });
 
   it('keeps to the currency’s decimals', async () => {

@@ -58,7 +58,7 @@ describe.each(databases)('sync on $name', (database) => {
 
   it('loads the last 35 days and everything ahead', async () => {
     const { olga, ten, book } = await open();
-    await book({ ...ten, at: '2026-12-15 10:00' });
+    await book({ ...ten, at: '2027-01-04 18:30' });
     const kept = [
       await book({ ...ten, at: '2027-01-05 09:00' }),
       await book({ ...ten, at: '2029-01-05 09:00' }),

@@ -7,7 +7,7 @@ import {
   type NewAbsence,
   newAbsence,
 } from '@barbershop/rules/schemas/appointments';
-import { type Commands, stored } from '../records/commands';
+import { type Commands, finderOf } from '../records/commands';
 import { sceneFor } from '../shops/scene';
 import { recordRemoval, wasDeleted } from '../sync/removals';
 import { absenceRows, toAbsence, toAbsenceRow } from './rows';
@@ -15,10 +15,7 @@ import { absenceRows, toAbsence, toAbsenceRow } from './rows';
 export const absenceCommands: Commands<Absence, NewAbsence, AbsencePatch> = {
   table: 'absences',
   noun: 'Absence',
-  async find(reader, id) {
-    const row = await absenceRows.find(reader, id);
-    return row && stored(toAbsence(row), row);
-  },
+  find: finderOf(absenceRows, toAbsence),
   create: {
     schema: newAbsence,
     async run(session, input, times) {

@@ -10,7 +10,7 @@ import {
   newClient,
 } from '@barbershop/rules/schemas/clients';
 import { iso } from '@barbershop/rules/time';
-import { type Commands, stored, type Stored } from '../records/commands';
+import { type Commands, finderOf, type Stored } from '../records/commands';
 import { withdrawNotifications } from '../reminders/notifications';
 import { sceneFor } from '../shops/scene';
 import type { Session } from '../shops/session';
@@ -58,10 +58,7 @@ async function rewrite(
 export const clientCommands: Commands<Client, NewClient, ClientPatch> = {
   table: 'clients',
   noun: 'Client',
-  async find(reader, id) {
-    const row = await clientRows.find(reader, id);
-    return row && stored(toClient(row, reader), row);
-  },
+  find: finderOf(clientRows, toClient),
   isGone: (client) => client.deletedAt !== null,
   create: {
     schema: newClient,

@@ -4,7 +4,7 @@ import { againstRule } from '@barbershop/rules/refusal';
 import { patched, touched } from '@barbershop/rules/scene';
 import { type MemberPatch, memberPatch } from '@barbershop/rules/schemas/shops';
 import { iso } from '@barbershop/rules/time';
-import { type Commands, stored } from '../records/commands';
+import { type Commands, finderOf } from '../records/commands';
 import { sceneFor } from '../shops/scene';
 import type { ShopWrite } from '../shops/session';
 import { nextColour } from './colours';
@@ -44,10 +44,7 @@ export async function addMember(
 export const memberCommands: Commands<Member, never, MemberPatch> = {
   table: 'members',
   noun: 'Member',
-  async find(reader, id) {
-    const row = await memberRows.find(reader, id);
-    return row && stored(toMember(row), row);
-  },
+  find: finderOf(memberRows, toMember),
   update: {
     schema: memberPatch,
     async run(session, current, { won, times }) {

@@ -10,6 +10,7 @@ import type { Table } from '@barbershop/rules/records';
 import { notFound, Refusal } from '@barbershop/rules/refusal';
 import type { z } from 'zod';
 import type { Reader, Session } from '../shops/session';
+import type { Rows } from './rows';
 
 export interface Stored<Item> {
   record: Item;
@@ -69,6 +70,16 @@ export const stored = <Item>(
   record,
   times: JSON.parse(row.field_times) as FieldTimes,
 });
+
+export const finderOf =
+  <Row extends { field_times: string }, Item>(
+    rows: Rows<Row>,
+    toRecord: (row: Row, reader: Reader) => Item,
+  ) =>
+  async (reader: Reader, id: string): Promise<Stored<Item> | undefined> => {
+    const row = await rows.find(reader, id);
+    return row && stored(toRecord(row, reader), row);
+  };
 
 /** The record, unless it is absent, deleted or another barber's. */
 export async function findVisible<Item extends Identified, New, Patch>(

@@ -32,6 +32,15 @@ export type List<Row> = <Item>(
   request: ListRequest<Row, Item>,
 ) => Promise<Page<Item>>;
 
+/**
+ * The rows of one client or appointment are few enough to sort. Hiding the order
+ * behind a sum keeps SQLite from walking the shop's history to avoid that sort.
+ */
+const sortKey = (order: string, filters: string[]): Expression<unknown> =>
+  filters.some((name) => name === 'client_id' || name === 'appointment_id')
+    ? sql`${sql.ref(order)} + 0`
+    : sql.ref(order);
+
 /** Reads a shop's rows a page at a time. */
 export function listOf<Name extends ShopTable>({
   table,
@@ -52,9 +61,9 @@ export function listOf<Name extends ShopTable>({
         .where((eb) =>
           eb.and(filters.map((name) => eb(name, '=', $[`is ${name}`]))),
         )
-        .where(sortsAfter(order, $))
+        .where(sortsAfter(sortKey(order, filters), $))
         .where(where?.($) ?? sql<SqlBool>`true`)
-        .orderBy(order as string)
+        .orderBy(sortKey(order, filters))
         .orderBy('id')
         .limit(sql<number>`${$.limit} + 1`),
     );

@@ -73,10 +73,9 @@ export const textPosition = (query: PageQuery): Position<string> =>
   positionOf(query, '', textKey);
 
 export const sortsAfter = (
-  column: string,
+  key: Expression<unknown>,
   position: { key: unknown; id: unknown },
-): Expression<SqlBool> =>
-  sql`(${sql.ref(column)}, id) > (${position.key}, ${position.id})`;
+): Expression<SqlBool> => sql`(${key}, id) > (${position.key}, ${position.id})`;
 
 /** `rows` were read with a limit one above the page's, to see if more follow. */
 export function toPage<Row extends { id: string }, Item>(

@@ -7,7 +7,7 @@ import {
   servicePatch,
 } from '@barbershop/rules/schemas/services';
 import { changeService, createService } from '@barbershop/rules/services';
-import { type Commands, stored } from '../records/commands';
+import { type Commands, finderOf } from '../records/commands';
 import { sceneFor } from '../shops/scene';
 import type { Session } from '../shops/session';
 import { serviceRows, toService, toServiceRow } from './rows';
@@ -21,10 +21,7 @@ async function save(session: Session, record: Service, times: FieldTimes) {
 export const serviceCommands: Commands<Service, NewService, ServicePatch> = {
   table: 'services',
   noun: 'Service',
-  async find(reader, id) {
-    const row = await serviceRows.find(reader, id);
-    return row && stored(toService(row, reader.shop), row);
-  },
+  find: finderOf(serviceRows, (row, { shop }) => toService(row, shop)),
   create: {
     schema: newService,
     run: async (session, input, times) =>

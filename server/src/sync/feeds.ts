@@ -22,18 +22,23 @@ export interface Collected {
   removed: Removed;
 }
 
+export interface Place extends Position<number> {
+  /** The first instant that phones keep. */
+  cachedFrom: number;
+}
+
 export interface Feed {
   /** Where a device that holds nothing starts, given the cache's first instant. */
   firstKey(cachedFrom: number): number;
   /** Adds up to `limit` rows, and returns how many and the last of them. */
   collect(
     reader: Reader,
-    position: Position<number>,
+    position: Place,
     into: Collected,
   ): Promise<{ count: number; key: number; id: string }>;
 }
 
-type Args = Position<number> & {
+type Args = Place & {
   shopId: string;
   memberId: string;
   only: string | null;
@@ -45,21 +50,28 @@ interface Source<Name extends keyof Tables> {
   visible?: Filter;
   add(rows: Tables[Name][], reader: Reader, into: Collected): void;
   /** For a table of which phones keep the recent rows only. */
-  recent?: { column: keyof Tables[Name] & string; margin?: number };
+  recent?: {
+    column: keyof Tables[Name] & string;
+    margin?: number;
+    where?: Filter;
+  };
 }
 
 function feedOf<Name extends keyof Tables>(
   { table, visible, add }: Source<Name>,
   order: string,
   firstKey: Feed['firstKey'],
+  where?: Filter,
 ): Feed {
   const read = prepared((db, $: Placeholders<Args>) =>
     anyTable(db)
       .selectFrom(table as string)
       .selectAll()
       .where(table === 'shops' ? 'id' : 'shop_id', '=', $.shopId)
-      .where(sortsAfter(order, $))
-      .where(visible?.($) ?? sql<SqlBool>`true`)
+      .where(sortsAfter(sql.ref(order), $))
+      .where((eb) =>
+        eb.and([visible, where].flatMap((test) => test?.($) ?? [])),
+      )
       .orderBy(order)
       .orderBy('id')
       .limit($.limit),
@@ -98,8 +110,9 @@ function feedsOf<Name extends Table>(
   };
   const changed = feedOf(source, 'rev', () => 0);
   if (!options.recent) return { changed, cached: changed };
-  const { column, margin = 0 } = options.recent;
-  return { changed, cached: feedOf(source, column, (from) => from - margin) };
+  const { column, margin = 0, where } = options.recent;
+  const cached = feedOf(source, column, (from) => from - margin, where);
+  return { changed, cached };
 }
 
 const visible: Filter = ($) => seenBy($.only);
@@ -111,7 +124,11 @@ const TABLE_FEEDS = [
   feedsOf('clients', toClient),
   feedsOf('appointments', toAppointment, {
     visible,
-    recent: { column: 'starts_at', margin: LONGEST_APPOINTMENT },
+    recent: {
+      column: 'starts_at',
+      margin: LONGEST_APPOINTMENT,
+      where: ($) => sql`ends_at > ${$.cachedFrom}`,
+    },
   }),
   feedsOf('absences', toAbsence, { visible, recent: { column: 'ends_at' } }),
   feedsOf('payments', (row, { shop }) => toPayment(row, shop), {

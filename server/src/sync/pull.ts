@@ -17,7 +17,7 @@ export const ROWS_PER_REPLY = 2000;
 
 export type Pulled = Omit<SyncReply, 'results' | 'serverTime'>;
 
-function cachedFrom({ shop: { timeZone } }: Reader, now: number): number {
+function cacheStart({ shop: { timeZone } }: Reader, now: number): number {
   return dayStart(addDays(dayOf(now, timeZone), -LIMITS.cacheDays), timeZone);
 }
 
@@ -29,15 +29,15 @@ async function collect(
   into: Collected,
 ): Promise<Cursor> {
   const upTo = resume?.upTo ?? reader.revision;
+  const cachedFrom = cacheStart(reader, now);
   let limit = ROWS_PER_REPLY;
   for (const [index, feed] of (since === null ? CACHED : CHANGED).entries()) {
     if (resume && index < resume.feed) continue;
-    const first =
-      since === null ? feed.firstKey(cachedFrom(reader, now)) : since + 1;
+    const first = since === null ? feed.firstKey(cachedFrom) : since + 1;
     const start = index === resume?.feed ? resume : { key: first, id: '' };
     const { count, key, id } = await feed.collect(
       reader,
-      { key: start.key, id: start.id, limit },
+      { key: start.key, id: start.id, limit, cachedFrom },
       into,
     );
     limit -= count;
