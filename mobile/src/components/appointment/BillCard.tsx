@@ -1,5 +1,4 @@
-import { negate } from '@barbershop/rules/money';
-import type { Appointment, Payment } from '@barbershop/rules/records';
+import type { Appointment } from '@barbershop/rules/records';
 import { isFinal } from '@barbershop/rules/status';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -11,6 +10,7 @@ import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { t } from '@/src/i18n';
 import { priceOf } from '@/src/lib/booking/wording';
+import { paidLines } from '@/src/lib/takings';
 import { BillLines } from './BillLines';
 import { RatingLine } from './RatingLine';
 
@@ -18,14 +18,6 @@ interface Props {
   booking: Appointment;
   unpaid: boolean;
 }
-
-const paidLines = ({ items, discount, tip }: Payment) => [
-  ...items,
-  ...[
-    { name: t('appointment.discount'), price: negate(discount) },
-    { name: t('appointment.tip'), price: tip },
-  ].filter(({ price }) => Number(price) !== 0),
-];
 
 /** What was paid; until then, what makes up the price. */
 export function BillCard({ booking, unpaid }: Props): ReactElement | null {

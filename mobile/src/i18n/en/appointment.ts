@@ -26,8 +26,6 @@ export const appointment = {
   services: 'Services',
   payment: 'Payment',
   total: 'Total',
-  discount: 'Discount',
-  tip: 'Tip',
   paid: {
     cash: 'Paid in cash',
     card: 'Paid by card',
