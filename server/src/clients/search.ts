@@ -1,6 +1,6 @@
 /**
  * Client search. No index helps a database find parts of words, and scanning
- * the same texts in memory is ten times as fast. The copy catches up with the
+ * the same texts in memory is many times as fast. The copy catches up with the
  * shop's revision before each search, so any server gives the same answer.
  */
 import type { Page } from '@barbershop/rules/protocol';
@@ -25,6 +25,9 @@ interface Directory {
   byId: Map<string, Entry>;
   /** Without the deleted ones. */
   sorted: Entry[];
+  /** Their texts, a line each, and where each line ends. */
+  text: string;
+  lineEnds: number[];
 }
 
 const readChanged = prepared(
@@ -56,6 +59,25 @@ function takeIn(directory: Directory, rows: Entry[]): void {
   directory.sorted = [...new Set([...directory.sorted, ...touched])]
     .filter((entry) => entry.deleted_at === null)
     .sort((a, b) => (sortsBefore(a.search, a.id, b) ? -1 : 1));
+  let end = -1;
+  directory.text = directory.sorted.map(({ search }) => search).join('\n');
+  directory.lineEnds = directory.sorted.map(
+    ({ search }) => (end += search.length + 1),
+  );
+}
+
+/** Looking through one long text is much faster than through many short ones. */
+function* holding(
+  { sorted, text, lineEnds }: Directory,
+  term: string,
+): Generator<Entry> {
+  let at = text.indexOf(term);
+  for (let line = 0; at >= 0 && line < sorted.length; line += 1) {
+    const end = lineEnds[line] as number;
+    if (at > end) continue;
+    yield sorted[line] as Entry;
+    at = text.indexOf(term, end + 1);
+  }
 }
 
 async function readClients(reader: Reader, ids: string[]): Promise<Client[]> {
@@ -93,7 +115,8 @@ export class ClientSearch {
   ): Promise<Page<Client>> {
     const terms = searchTerms(query);
     const found: Entry[] = [];
-    for (const entry of (await this.directoryOf(reader)).sorted) {
+    const [longest = ''] = [...terms].sort((a, b) => b.length - a.length);
+    for (const entry of holding(await this.directoryOf(reader), longest)) {
       if (!matchesTerms(entry.search, terms)) continue;
       if (!sortsBefore(position.key, position.id, entry)) continue;
       if (found.push(entry) > position.limit) break;
@@ -110,6 +133,8 @@ export class ClientSearch {
       revision: 0,
       byId: new Map(),
       sorted: [],
+      text: '',
+      lineEnds: [],
     };
     if (directory.revision >= revision) return directory;
     takeIn(
