@@ -11,8 +11,11 @@ function describeError(error: NodeJS.ErrnoException): object {
 }
 
 /** The compression plugin reports a phone that hung up as an error. */
-const isHangUp = (logged: unknown) =>
-  logged instanceof Error && /^premature close$/i.test(logged.message);
+function isHangUp(logged: unknown): boolean {
+  const wrapped = logged && typeof logged === 'object' && 'err' in logged;
+  const error = wrapped ? logged.err : logged;
+  return error instanceof Error && /^premature close$/i.test(error.message);
+}
 
 export function createLog(level: string, stream?: DestinationStream): Logger {
   return pino(
