@@ -10,6 +10,12 @@ interface Props extends ViewProps {
   detail?: string;
 }
 
+/** A long amount must not break mid-number on a small phone. */
+function sizeFor({ length }: string): 'display' | 'title' | 'heading' {
+  if (length > 14) return 'heading';
+  return length > 10 ? 'title' : 'display';
+}
+
 /** The one dark card of a screen. Children use `onHero` and `onHeroSoft`. */
 export function HeroCard({
   label,
@@ -28,7 +34,7 @@ export function HeroCard({
       <Text variant="label" color="onHeroSoft">
         {label}
       </Text>
-      <Text variant={value.length > 12 ? 'title' : 'display'} color="onHero">
+      <Text variant={sizeFor(value)} color="onHero">
         {value}
       </Text>
       {!!detail && (
