@@ -1,12 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import {
-  chownSync,
-  existsSync,
-  mkdtempSync,
-  readdirSync,
-  rmSync,
-} from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
@@ -20,7 +15,7 @@ export interface Postgres {
   pause(): void;
   resume(): void;
   /** Stops the server and deletes its data. */
-  stop(): void;
+  stop(): Promise<void>;
 }
 
 /** The folder of PostgreSQL's programs, if it is installed. */
@@ -82,9 +77,9 @@ export async function startPostgres(
     url: `postgres://postgres@127.0.0.1:${port}`,
     pause,
     resume,
-    stop() {
+    async stop() {
       pause();
-      rmSync(home, { recursive: true });
+      await rm(home, { recursive: true });
     },
   };
 }
