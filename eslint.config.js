@@ -58,6 +58,14 @@ module.exports = defineConfig([
     rules: {
       'react-native/no-unused-styles': 'error',
       'react-native/no-color-literals': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'Literal[value=/^.appointment.\\[/], TemplateElement[value.raw=/^\\u002fappointment\\u002f/]',
+          message: 'The router would cut "/app" off this. Use appointmentHref.',
+        },
+      ],
     },
   },
   {
