@@ -25,8 +25,8 @@ const UNUSED_ON_WEB = [
     /\/react-native-gesture-handler\/.*\/Gestures\.js$/,
     /^\.\/handlers\/(?!Pan)/,
   ],
-  // Only React Navigation's own header and tab bar mix colours; ours replace them.
-  [/\/@react-navigation\//, /^color$/],
+  // React Navigation's own header and tab bar, which ours replace.
+  [/\/@react-navigation\//, /^(color|\.\/Header\/Header\.js)$/],
   [/\/expo-router\//, /\/Sitemap$/],
   [/\/expo-crypto\//, /^\.\/aes$/],
   [/\/react-native-svg\//, /^\.\/(xml|deprecated|utils\/fetchData)$/],
@@ -47,6 +47,8 @@ const UNUSED_ON_WEB = [
 
 const LIGHTER_ON_WEB = new Map([
   ['axios', 'axios/dist/browser/axios.cjs'],
+  // React Native Web spreads props for every view; this is Object.assign.
+  ['@babel/runtime/helpers/objectSpread2', '@babel/runtime/helpers/extends'],
   // Only date-fns-tz imports the index, and for this one function.
   ['date-fns', 'date-fns/getDefaultOptions'],
 ]);

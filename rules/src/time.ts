@@ -82,13 +82,21 @@ export const dayOf = (at: number, zone: string): Day =>
 
 /** The shop's wall time, `HH:mm`. */
 export const clockOf = (at: number, zone: string): string =>
-  iso(wallOf(at, zone)).slice(11, 16);
+  clockFrom(Math.floor(wallOf(at, zone) / MINUTE));
 
 export const minutesOf = (clock: string): number =>
   Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
 
-export const clockFrom = (minutes: number): string =>
-  iso(minutes * MINUTE).slice(11, 16);
+const MINUTES_A_DAY = DAY / MINUTE;
+const twoDigits = (count: number): string => String(count).padStart(2, '0');
+
+/** Minutes past a midnight as `HH:mm`. */
+export function clockFrom(minutes: number): string {
+  const past = Math.floor(
+    minutes - Math.floor(minutes / MINUTES_A_DAY) * MINUTES_A_DAY,
+  );
+  return `${twoDigits(Math.floor(past / 60))}:${twoDigits(past % 60)}`;
+}
 
 /**
  * When the shop's clock shows this time: the first of a repeated time, and

@@ -34,6 +34,7 @@ export const Block = memo(function Block(props: Props): ReactElement {
   return (
     <View
       aria-hidden
+      testID={`block ${props.client}`}
       style={[
         styles.block,
         standing === 'conflict' && styles.conflict,

@@ -31,7 +31,7 @@ export function Badge({
 
 const styles = StyleSheet.create({
   // Keeps the badge as narrow as its text inside a column.
-  hug: { flexDirection: 'row' },
+  hug: { flexDirection: 'row', maxWidth: '100%' },
   badge: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -14,18 +14,30 @@ const PRELOAD_AFTER_MS = 100;
 // Not React.lazy, which shows its fallback even when the code is already there.
 const useScreens = create<{ screens?: typeof Screens }>(() => ({}));
 
-const load = (): Promise<void> =>
-  import('./screens').then((screens) => useScreens.setState({ screens }));
+async function load(): Promise<typeof Screens> {
+  const screens = await import('./screens');
+  useScreens.setState({ screens });
+  return screens;
+}
 
 /** A failure here is met again, and shown, by the screen that needs the code. */
 export function preloadScreens(): void {
   requestAnimationFrame(() =>
-    setTimeout(() => load().catch(() => undefined), PRELOAD_AFTER_MS),
+    setTimeout(
+      () =>
+        load().then(
+          ({ warmUp }) => warmUp(),
+          () => undefined,
+        ),
+      PRELOAD_AFTER_MS,
+    ),
   );
 }
 
 /** A route's component, whose code is kept out of the start. */
-export const deferred = (name: keyof typeof Screens): ComponentType =>
+export const deferred = (
+  name: Exclude<keyof typeof Screens, 'warmUp'>,
+): ComponentType =>
   function Deferred(): ReactElement {
     const Screen = useScreens(({ screens }) => screens?.[name]);
     const [failure, setFailure] = useState<unknown>();

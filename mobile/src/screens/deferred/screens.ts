@@ -1,4 +1,5 @@
 /** Every screen that a start does not need. On the web they load after the Agenda. */
+export { warmUp } from './warm-up';
 export { AbsenceScreen } from '@/src/screens/AbsenceScreen';
 export { AbsencesScreen } from '@/src/screens/AbsencesScreen';
 export { AffectedScreen } from '@/src/screens/AffectedScreen';
