@@ -60,6 +60,8 @@ async function calm({ network, phones }) {
     phone.offline = false;
     phone.storage.writesLeft = Infinity;
   }
+  // A phone whose request was dropped without a word has to time out first.
+  await network.time.pass(MINUTE);
   const settled = ({ device }) =>
     device.state.online && device.state.book && !device.state.unsynced.size;
   for (let round = 0, quiet = 0; quiet < 2; round++) {
@@ -95,7 +97,6 @@ export async function simulate(server, seed) {
     await checkAll(world);
     return network.rulings;
   } catch (error) {
-    error.message = `Seed ${seed}: ${error.message}`;
-    throw error;
+    throw new Error(`Seed ${seed}: ${error.message}`, { cause: error });
   }
 }

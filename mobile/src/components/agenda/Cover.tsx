@@ -8,7 +8,7 @@ import {
 import { RADIUS } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 
-interface Props {
+export interface CoverProps {
   label: string;
   onPress: () => void;
   /** Where it lies; over all of its parent unless given. */
@@ -20,7 +20,7 @@ export function Cover({
   label,
   onPress,
   style = StyleSheet.absoluteFill,
-}: Props): ReactElement {
+}: CoverProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Pressable

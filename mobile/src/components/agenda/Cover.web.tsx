@@ -1,0 +1,30 @@
+import type { CSSProperties, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { LIGHT, RADIUS } from '@/src/constants/theme';
+import type { CoverProps } from './Cover';
+
+const LOOK = `
+.cover { position: absolute; border: 0; padding: 0; background: none; cursor: pointer;
+  border-radius: ${RADIUS.block}px; pointer-events: auto; touch-action: manipulation; }
+.cover:active { background: ${LIGHT.colors.outline}; opacity: 0.3; }`;
+document.head.appendChild(document.createElement('style')).textContent = LOOK;
+
+const FILL = { left: 0, top: 0, width: '100%', height: '100%' } as const;
+
+/** A day has some 200 of these, and the browser's own button costs far less than a Pressable. */
+export function Cover({
+  label,
+  onPress,
+  style = FILL,
+}: CoverProps): ReactElement {
+  return (
+    <button
+      type="button"
+      role="button"
+      className="cover"
+      aria-label={label}
+      onClick={onPress}
+      style={StyleSheet.flatten(style) as CSSProperties}
+    />
+  );
+}
