@@ -27,13 +27,18 @@ export async function switchToWaitingRelease(): Promise<boolean> {
   return true;
 }
 
+/** Before reloading: a worker that is busy loading a page is slow to hand over. */
+async function updateNow(): Promise<void> {
+  if (!(await switchToWaitingRelease())) location.reload();
+}
+
 export async function watchReleases(): Promise<void> {
   const registration = await navigator.serviceWorker.register('/app/sw.js', {
     scope: '/app',
   });
   const offer = (): void => {
     if (registration.waiting && navigator.serviceWorker.controller)
-      useBrowser.setState({ update: () => location.reload() });
+      useBrowser.setState({ update: () => void updateNow() });
   };
   const follow = (): void =>
     registration.installing?.addEventListener('statechange', offer);
