@@ -13,7 +13,8 @@ const INSTRUCTIONS = new Set([
   'from',
 ]);
 
-const SLOT_FIELDS = new Set(['start', 'memberId', 'serviceIds']);
+/** Together these are a move, and they win or lose as one. */
+export const SLOT_FIELDS = new Set(['start', 'memberId', 'serviceIds']);
 
 function clockName(table: Table, field: string): string {
   if (table !== 'appointments') return field;

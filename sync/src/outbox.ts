@@ -1,4 +1,5 @@
 /** Saved changes that the server has not ruled on, and those that it refused. */
+import { SLOT_FIELDS } from '@barbershop/rules/merge';
 import type { OpResult } from '@barbershop/rules/protocol';
 import type { Stamped } from './change';
 import { outboxPrefix, readUnder, removeKeys } from './keys';
@@ -23,7 +24,6 @@ const TEXT_MARKS = [
   'textSkipped',
   'sharedFor',
 ];
-const MOVE_FIELDS = ['start', 'memberId', 'serviceIds'];
 
 /** What the person should hear about a result, if anything was lost. */
 export function lossIn(sent: Stamped, result: OpResult): NotSaved | null {
@@ -39,8 +39,7 @@ export function lossIn(sent: Stamped, result: OpResult): NotSaved | null {
       : null;
   if (code === 'superseded') {
     const lostMove =
-      edited &&
-      (result.lost ?? edited).some((field) => MOVE_FIELDS.includes(field));
+      edited && (result.lost ?? edited).some((field) => SLOT_FIELDS.has(field));
     return lostMove
       ? {
           ...sent,
