@@ -8,3 +8,21 @@ export function memoizeOn<Key extends object, Result>(
     return results.get(key) as Result;
   };
 }
+
+const MOST_REMEMBERED = 2000;
+
+/** Computes once per key, and starts afresh when it has seen too many. */
+export function memoizeByText<Result>(): (
+  key: string,
+  compute: () => Result,
+) => Result {
+  const results = new Map<string, Result>();
+  return (key, compute) => {
+    let result = results.get(key);
+    if (result === undefined) {
+      if (results.size >= MOST_REMEMBERED) results.clear();
+      results.set(key, (result = compute()));
+    }
+    return result;
+  };
+}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AgendaHeader } from '@/src/components/agenda/AgendaHeader';
 import { AgendaSheets } from '@/src/components/agenda/AgendaSheets';
 import { Board } from '@/src/components/agenda/Board';
@@ -7,6 +7,7 @@ import { DayStrip } from '@/src/components/agenda/DayStrip';
 import { Dock } from '@/src/components/agenda/Dock';
 import { AgendaBanners } from '@/src/components/banners/AgendaBanners';
 import { Screen } from '@/src/components/common/Screen';
+import { View } from '@/src/components/host/View';
 import { useAgendaDay } from '@/src/hooks/agenda/useAgendaDay';
 import { countOf } from '@/src/lib/agenda/plan';
 

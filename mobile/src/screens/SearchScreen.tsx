@@ -1,11 +1,12 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SearchMatch } from '@/src/components/agenda/SearchMatch';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { Screen } from '@/src/components/common/Screen';
 import { SearchField } from '@/src/components/common/SearchField';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import { useUpcoming } from '@/src/hooks/agenda/useUpcoming';
 import { t } from '@/src/i18n';

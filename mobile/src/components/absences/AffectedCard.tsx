@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { Tap } from '@/src/components/common/Tap';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { SPACE, TARGET } from '@/src/constants/theme';
 import type { AffectedItem } from '@/src/hooks/absences/useAffected';
 import { useBook } from '@/src/hooks/useBook';

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/common/Button';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import type { Affected } from '@/src/hooks/absences/useAffected';
 import { t } from '@/src/i18n';

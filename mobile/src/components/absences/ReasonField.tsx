@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip } from '@/src/components/common/Chip';
 import { FormField } from '@/src/components/common/FormField';
 import { Row } from '@/src/components/common/Row';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import type { AbsenceValues } from '@/src/hooks/absences/useAbsenceForm';
 import { t } from '@/src/i18n';

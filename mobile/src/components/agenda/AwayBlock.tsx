@@ -1,6 +1,7 @@
 import { spanOf } from '@barbershop/rules/time';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { RADIUS } from '@/src/constants/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useTheme } from '@/src/hooks/useTheme';

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { RADIUS } from '@/src/constants/theme';
 import type { BlockFacts } from '@/src/hooks/agenda/useBlockFacts';
 import { useTheme } from '@/src/hooks/useTheme';

@@ -1,9 +1,10 @@
 import { formatDay } from '@barbershop/rules/dates';
 import type { Day } from '@barbershop/rules/records';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Tap } from '@/src/components/common/Tap';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { RADIUS } from '@/src/constants/theme';
 import { useDayLoad } from '@/src/hooks/agenda/useDayLoad';
 import { useTheme } from '@/src/hooks/useTheme';

@@ -1,9 +1,10 @@
 import type { Day } from '@barbershop/rules/records';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/common/Button';
 import { Row } from '@/src/components/common/Row';
+import { View } from '@/src/components/host/View';
 import { RADIUS, SHADOW, SPACE } from '@/src/constants/theme';
 import { useMoveState } from '@/src/hooks/agenda/useMoveState';
 import { t } from '@/src/i18n';

@@ -1,8 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/common/Button';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { RADIUS, SHADOW, SPACE } from '@/src/constants/theme';
 import { useBook } from '@/src/hooks/useBook';
 import { useTheme } from '@/src/hooks/useTheme';

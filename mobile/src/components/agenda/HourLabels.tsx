@@ -1,6 +1,7 @@
+import { View } from '@/src/components/host/View';
 import { hoursIn } from '@/src/lib/agenda/window';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '@/src/components/common/Text';
 import { RADIUS, SPACE } from '@/src/constants/theme';
 import { useBook } from '@/src/hooks/useBook';

@@ -1,6 +1,7 @@
 import { overlaps } from '@barbershop/rules/time';
 import { Fragment, type ReactElement, useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { boxOf } from '@/src/lib/agenda/grid';
 import { AwayBlock } from './AwayBlock';
 import { Backdrop } from './Backdrop';

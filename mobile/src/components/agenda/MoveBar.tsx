@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/common/Button';
 import { IconButton } from '@/src/components/common/IconButton';
 import { Row } from '@/src/components/common/Row';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { RADIUS, SHADOW, SPACE } from '@/src/constants/theme';
 import type { MoveState } from '@/src/hooks/agenda/useMoveState';
 import { useBook, useIsOwner } from '@/src/hooks/useBook';

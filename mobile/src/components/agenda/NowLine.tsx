@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { useNow } from '@/src/hooks/useNow';
 import { useTheme } from '@/src/hooks/useTheme';
 import { lineAt, type Grid } from '@/src/lib/agenda/grid';

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/src/components/host/View';
 import type { Box } from '@/src/lib/agenda/grid';
 import { Captions } from './Captions';
 

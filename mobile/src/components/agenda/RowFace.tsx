@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { initialsOf } from '@/src/components/common/Avatar';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import { t } from '@/src/i18n';
 import { bareTime } from '@/src/lib/agenda/words';

@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Tap } from '@/src/components/common/Tap';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { RADIUS, SPACE, TARGET } from '@/src/constants/theme';
 import { useNow } from '@/src/hooks/useNow';
 import { useTheme } from '@/src/hooks/useTheme';

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, ScrollView, StyleSheet } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { useBoard } from '@/src/hooks/agenda/useBoard';
 import { RULER_HEIGHT, laneOffset, rowsGrid } from '@/src/lib/agenda/grid';
 import { GLIDING, type BoardProps } from './board';

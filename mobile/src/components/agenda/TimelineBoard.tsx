@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { useBoard } from '@/src/hooks/agenda/useBoard';
 import { offsetOf, timelineGrid } from '@/src/lib/agenda/grid';
 import type { Lane } from '@/src/lib/agenda/plan';

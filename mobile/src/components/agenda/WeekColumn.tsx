@@ -1,9 +1,10 @@
 import { formatDay } from '@barbershop/rules/dates';
 import { MINUTE, type Span } from '@barbershop/rules/time';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { RADIUS, SPACE } from '@/src/constants/theme';
 import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';

@@ -2,13 +2,9 @@ import { formatClock } from '@barbershop/rules/dates';
 import type { Day } from '@barbershop/rules/records';
 import { clockFrom } from '@barbershop/rules/time';
 import type { ReactElement } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import { useBook } from '@/src/hooks/useBook';
 import { clamp } from '@/src/lib/agenda/grid';

@@ -1,9 +1,10 @@
 import type { Amount } from '@barbershop/rules/records';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Fact } from '@/src/components/common/Fact';
 import { Row } from '@/src/components/common/Row';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useTheme } from '@/src/hooks/useTheme';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 
 interface Props {
   label: string;

@@ -1,8 +1,9 @@
 import type { Appointment } from '@barbershop/rules/records';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/src/components/common/Card';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import { useBook } from '@/src/hooks/useBook';
 import { t } from '@/src/i18n';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import { useAgendaBanners } from '@/src/hooks/banners/useAgendaBanners';
 import { BannerPill } from './BannerPill';

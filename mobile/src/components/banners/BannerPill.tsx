@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Tap } from '@/src/components/common/Tap';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { RADIUS, SPACE } from '@/src/constants/theme';
 import type { AgendaBanner } from '@/src/hooks/banners/useAgendaBanners';
 import { useTheme } from '@/src/hooks/useTheme';

@@ -1,7 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { RADIUS, SPACE } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';

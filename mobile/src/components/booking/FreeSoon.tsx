@@ -1,8 +1,8 @@
 import { formatDay } from '@barbershop/rules/dates';
 import { dayOf } from '@barbershop/rules/time';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import type { BookingForm } from '@/src/hooks/booking/useBookingForm';
 import { useNow } from '@/src/hooks/useNow';
 import { t } from '@/src/i18n';

@@ -1,12 +1,13 @@
 import type { Book } from '@barbershop/sync/book';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/src/components/common/Badge';
 import { Button } from '@/src/components/common/Button';
 import { IconButton } from '@/src/components/common/IconButton';
 import { Row } from '@/src/components/common/Row';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { SPACE, type Tone } from '@/src/constants/theme';
 import { t } from '@/src/i18n';
 import type { Visit } from '@/src/lib/booking/plan';

@@ -1,10 +1,11 @@
 import { formatPhone } from '@barbershop/rules/phone';
 import type { Client } from '@barbershop/rules/records';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '@/src/components/common/Avatar';
 import { Row } from '@/src/components/common/Row';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import { useBook } from '@/src/hooks/useBook';
 import { t } from '@/src/i18n';

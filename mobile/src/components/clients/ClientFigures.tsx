@@ -1,12 +1,13 @@
 import { attendance } from '@barbershop/rules/clients';
 import type { Client } from '@barbershop/rules/records';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/src/components/common/Badge';
 import { Card } from '@/src/components/common/Card';
 import { Row } from '@/src/components/common/Row';
 import { Text } from '@/src/components/common/Text';
 import { Figure } from '@/src/components/common/Figure';
+import { View } from '@/src/components/host/View';
 import { SPACE, STATUS_TONES } from '@/src/constants/theme';
 import { useIsOwner } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';

@@ -1,12 +1,13 @@
 import type { Book } from '@barbershop/sync/book';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/src/components/common/Banner';
 import { Loading } from '@/src/components/common/Loading';
 import { Section } from '@/src/components/common/Section';
 import { Text } from '@/src/components/common/Text';
 import { RecordList } from '@/src/components/common/RecordList';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import type { Coverage } from '@/src/hooks/useServerRead';
 import { t } from '@/src/i18n';

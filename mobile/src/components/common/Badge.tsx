@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { RADIUS, SPACE, type Tone } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 import { Text } from './Text';

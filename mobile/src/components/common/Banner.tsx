@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { ViewProps } from '@/src/components/host/props';
+import { View } from '@/src/components/host/View';
 import { RADIUS, SPACE, type Tone } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 import { Tap } from './Tap';

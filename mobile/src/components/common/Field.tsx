@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { FONT, SPACE } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 import { Labelled, type LabelledProps } from './Labelled';

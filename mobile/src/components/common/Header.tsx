@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { SPACE, TARGET } from '@/src/constants/theme';
 import { t } from '@/src/i18n';
 import { goBack } from '@/src/lib/navigation';

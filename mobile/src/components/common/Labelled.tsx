@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { Text } from './Text';
 
 export interface LabelledProps {

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { ViewProps } from '@/src/components/host/props';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 
 interface Props extends ViewProps {

@@ -1,12 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from '@/src/components/host/View';
 import { COLUMN_WIDTH, SPACE } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 import { Footer, type Summary } from './Footer';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import { Row } from './Row';
 import { Text } from './Text';

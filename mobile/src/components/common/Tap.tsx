@@ -1,38 +1,22 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Press } from '@/src/components/host/Press';
+import type { PressProps } from '@/src/components/host/props';
 import { TARGET } from '@/src/constants/theme';
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-  ref?: Ref<View>;
-}
+export type TapProps = PressProps;
 
-export function Tap({ style, disabled, ...rest }: TapProps): ReactElement {
+export function Tap({ style, ...rest }: TapProps): ReactElement {
   return (
-    <Pressable
+    <Press
       role="button"
-      disabled={disabled}
       {...rest}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={[styles.target, style, rest.disabled && styles.disabled]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TARGET, minWidth: TARGET },
-  pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainText } from '@/src/components/host/PlainText';
+import type { PlainTextProps } from '@/src/components/host/props';
 import { type Colors, TYPE } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 
-interface Props extends TextProps {
+interface Props extends PlainTextProps {
   variant?: keyof typeof TYPE;
   color?: keyof Colors;
   center?: boolean;
@@ -21,7 +23,7 @@ export function Text({
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <NativeText
+    <PlainText
       maxFontSizeMultiplier={2}
       {...rest}
       style={[

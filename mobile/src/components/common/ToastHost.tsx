@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from '@/src/components/host/View';
 import { RADIUS, SHADOW, SPACE, TARGET } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 import { useTopLayer } from '@/src/hooks/useTopLayer';

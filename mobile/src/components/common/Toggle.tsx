@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/src/components/host/View';
 import { RADIUS, SPACE } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 import { Tap, type TapProps } from './Tap';

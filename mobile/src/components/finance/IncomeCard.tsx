@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { HeroCard } from '@/src/components/common/HeroCard';
 import { Row } from '@/src/components/common/Row';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import type { Finance } from '@/src/hooks/finance/useFinance';
 import { useIsOwner } from '@/src/hooks/useBook';

@@ -1,8 +1,9 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { RecordList } from '@/src/components/common/RecordList';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import type { Finance } from '@/src/hooks/finance/useFinance';
 import { useFormat } from '@/src/hooks/useFormat';

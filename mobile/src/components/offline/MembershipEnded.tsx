@@ -1,12 +1,12 @@
 import Copy from 'lucide-react-native/icons/copy';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/src/components/common/Button';
 import { Card } from '@/src/components/common/Card';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { ListRow } from '@/src/components/common/ListRow';
 import { Screen } from '@/src/components/common/Screen';
+import { View } from '@/src/components/host/View';
 import { useUnsentPayments } from '@/src/hooks/offline/useUnsentPayments';
 import { t } from '@/src/i18n';
 

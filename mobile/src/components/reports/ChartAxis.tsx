@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Row } from '@/src/components/common/Row';
 import { Text } from '@/src/components/common/Text';
+import { View } from '@/src/components/host/View';
 import { useTheme } from '@/src/hooks/useTheme';
 import { axisLabel } from '@/src/lib/report-view';
 

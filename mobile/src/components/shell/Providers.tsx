@@ -5,9 +5,10 @@ import {
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { DialogHost } from '@/src/components/common/DialogHost';
 import { ToastHost } from '@/src/components/common/ToastHost';
+import { View } from '@/src/components/host/View';
 import { DARK, LIGHT } from '@/src/constants/theme';
 import { ThemeContext } from '@/src/hooks/useTheme';
 

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/src/components/common/Card';
 import { Section } from '@/src/components/common/Section';
+import { View } from '@/src/components/host/View';
 import { SPACE } from '@/src/constants/theme';
 import { t } from '@/src/i18n';
 import type { OwedText } from '@/src/lib/owed-texts';

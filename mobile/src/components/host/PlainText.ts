@@ -1,0 +1,5 @@
+import type { ComponentType } from 'react';
+import { Text } from 'react-native';
+import type { PlainTextProps } from './props';
+
+export const PlainText: ComponentType<PlainTextProps> = Text;

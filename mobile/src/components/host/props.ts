@@ -1,0 +1,47 @@
+/**
+ * The part of React Native's props that the app's plain elements take. A view
+ * that needs a ref, its layout or a gesture comes from `react-native` itself.
+ */
+import type { ReactNode } from 'react';
+import type * as Native from 'react-native';
+
+export interface HostProps extends Pick<
+  Native.ViewProps,
+  | 'role'
+  | 'accessible'
+  | 'accessibilityHint'
+  | 'aria-busy'
+  | 'aria-checked'
+  | 'aria-hidden'
+  | 'aria-label'
+  | 'aria-live'
+  | 'aria-selected'
+  | 'testID'
+> {
+  children?: ReactNode;
+}
+
+export interface ViewProps extends HostProps {
+  style?: Native.StyleProp<Native.ViewStyle>;
+}
+
+export interface PlainTextProps
+  extends
+    HostProps,
+    Pick<
+      Native.TextProps,
+      | 'allowFontScaling'
+      | 'maxFontSizeMultiplier'
+      | 'numberOfLines'
+      | 'selectable'
+      | 'style'
+    > {
+  'aria-level'?: number;
+}
+
+export interface PressProps extends ViewProps {
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export const PRESSED_OPACITY = 0.65;
