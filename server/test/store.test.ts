@@ -2,11 +2,13 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { NewerDatabaseError, SCHEMA_VERSION } from '../src/db/migrate';
 import { openStore } from '../src/db/store';
 import type { Db } from '../src/db/tables';
 import { databases } from './support/databases';
+import { scratchFolder } from './support/server';
 
 const put = (db: Db, key: string) =>
   db.insertInto('settings').values({ key, value: 'test' }).execute();
@@ -46,6 +48,17 @@ describe.each(databases)('the store on $name', (database) => {
     expect(await keys(store.db)).toEqual(['a', 'c']);
   });
 
+  it('loads all or nothing', async () => {
+    const store = await open();
+    const failing = store.load(async (db) => {
+      await put(db, 'a');
+      await put(db, 'epoch');
+    });
+    await expect(failing).rejects.toThrow();
+    await store.load(async (db) => void (await put(db, 'b')));
+    expect(await keys(store.db)).toEqual(['b']);
+  });
+
   it('never shows a reader an uncommitted write', async () => {
     const store = await open();
     let seen;
@@ -58,6 +71,16 @@ describe.each(databases)('the store on $name', (database) => {
     await expect(write).rejects.toThrow('undone');
     expect(await seen).toEqual([[], []]);
   });
+});
+
+it('gives SQLite its log and its small cache back after a load', async () => {
+  const store = await openStore({ file: join(scratchFolder(), 'shop.db') });
+  onTestFinished(() => store.close());
+  const query = sql`select * from pragma_journal_mode, pragma_cache_size`;
+  const before = await query.execute(store.db);
+  await store.load(async (db) => void (await put(db, 'a')));
+  expect(await query.execute(store.db)).toEqual(before);
+  expect(before.rows).toMatchObject([{ journal_mode: 'wal' }]);
 });
 
 it('refuses a database from a newer release', async () => {

@@ -45,7 +45,7 @@ async function insertHistory(
 /** Stores a new shop with its history as given. Clients' figures are derived. */
 export function importShop(store: Store, whole: WholeShop): Promise<void> {
   const { shop, members, services, clients, absences, history } = whole;
-  return store.write(async (db) => {
+  return store.load(async (db) => {
     await insertAll(db, 'shops', [shop], newShopRow);
     await insertAll(db, 'members', members, (one) => toMemberRow(one, stamp));
     await insertAll(db, 'services', services, (one) =>

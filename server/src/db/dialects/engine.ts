@@ -32,6 +32,11 @@ export interface Engine {
    * behind `work`, so it should await nothing but the database.
    */
   write<Result>(work: Work<Result>): Promise<Result>;
+  /**
+   * A `write` of a whole shop's history, which trades memory for speed. It
+   * needs a SQLite file to itself.
+   */
+  load(work: Work<void>): Promise<void>;
   /** Tells every server of this database that a shop's write has committed. */
   announce(shopId: string): void;
   close(): Promise<void>;

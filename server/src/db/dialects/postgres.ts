@@ -86,6 +86,10 @@ export class PostgresEngine implements Engine {
     return this.transact('begin isolation level read committed', work);
   }
 
+  load(work: Work<void>): Promise<void> {
+    return this.write(work);
+  }
+
   announce(shopId: string): void {
     this.changes.wake(shopId);
     this.relay.send(shopId);

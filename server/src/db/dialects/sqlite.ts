@@ -15,6 +15,15 @@ import { Lock } from './lock';
 const CACHED_STATEMENTS = 400;
 const WRITES_PER_COMMIT = 64;
 
+type Pragmas = Record<string, unknown>;
+
+const LOADING: Pragmas = {
+  // The log would hold each new page first, and be searched at each page read.
+  journal_mode: 'DELETE',
+  // Up to 1 GiB, as random ids keep every page of their indexes in use.
+  cache_size: -(2 ** 20),
+};
+
 const grammar: Grammar = {
   createAdapter: () => new SqliteAdapter(),
   createQueryCompiler: () => new SqliteQueryCompiler(),
@@ -126,6 +135,20 @@ export class SqliteEngine implements Engine {
     });
   }
 
+  load(work: Work<void>): Promise<void> {
+    return this.lock.hold(async () => {
+      const usual = this.setPragmas(LOADING);
+      try {
+        this.run('begin immediate');
+        await work(this.held);
+        this.run('commit');
+      } finally {
+        this.rollBack();
+        this.setPragmas(usual);
+      }
+    });
+  }
+
   announce(shopId: string): void {
     this.changes.wake(shopId);
   }
@@ -135,6 +158,16 @@ export class SqliteEngine implements Engine {
       while (this.queue.length > 0) await this.commitBatch();
       this.file.close();
     });
+  }
+
+  /** Returns the values that they had. */
+  private setPragmas(pragmas: Pragmas): Pragmas {
+    const before: Pragmas = {};
+    for (const [name, value] of Object.entries(pragmas)) {
+      before[name] = this.file.pragma(name, { simple: true });
+      this.file.pragma(`${name} = ${value}`);
+    }
+    return before;
   }
 
   private scheduleCommit(): void {
