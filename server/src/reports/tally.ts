@@ -1,13 +1,13 @@
 /**
- * A period's sums. Each statement starts from the shop's few members or
- * services and reads one index range for each, so nothing is sorted and no
- * payment's row is opened. SQLite keeps the order of a cross join.
+ * A period's sums. They read one index range for each of the shop's few members
+ * or services, so no payment's row is opened. SQLite keeps the order of a cross
+ * join.
  */
-import { STATUSES, type Status } from '@barbershop/rules/records';
 import type { ReportPeriod, Tally } from '@barbershop/rules/reports';
 import type { Span } from '@barbershop/rules/time';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import { type Placeholders, prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
 import { NO_SERVICE } from '../payments/rows';
 import { ownRowsOnly, seenBy } from '../records/rows';
 import type { Reader } from '../shops/session';
@@ -34,47 +34,78 @@ const readEarnings = prepared((db, $: Placeholders<Scope>) =>
     .groupBy('members.id'),
 );
 
-const readStatuses = prepared((db, $: Placeholders<Scope>) =>
+const appointmentsIn = (db: Db, $: Placeholders<Scope>) =>
   db
     .selectFrom('members')
     .crossJoin('appointments')
-    .select(
-      STATUSES.map((status) =>
-        sql`count(*) filter (where status = ${sql.lit(status)})`.as(status),
-      ),
-    )
     .where('members.shop_id', '=', $.shopId)
     .where(seenBy($.only, 'members.id'))
     .where('appointments.shop_id', '=', $.shopId)
     .whereRef('appointments.member_id', '=', 'members.id')
-    .where(within('starts_at', $))
-    .$castTo<Record<Status, number>>(),
+    .where(within('starts_at', $));
+
+const countAppointments = prepared((db, $: Placeholders<Scope>) =>
+  appointmentsIn(db, $).select(count),
+);
+
+const countUncompleted = prepared((db, $: Placeholders<Scope>) =>
+  appointmentsIn(db, $)
+    .select(['status', count])
+    .where('status', '<>', 'completed')
+    .groupBy('status'),
 );
 
 const readServices = prepared((db, $: Placeholders<Scope>) =>
   db
     .selectFrom('services')
-    .crossJoin('sold_items')
-    .select(['services.id as serviceId', 'services.name'])
-    .select([count, sumOf('sold_items.price')])
-    .where('services.shop_id', '=', $.shopId)
-    .where('sold_items.shop_id', '=', $.shopId)
-    .whereRef('sold_items.service_id', '=', 'services.id')
+    .select(['id as serviceId', 'name'])
+    .where('shop_id', '=', $.shopId)
+    .orderBy('id'),
+);
+
+const salesOf = (
+  db: Db,
+  $: Placeholders<Scope>,
+  serviceId: Expression<string> | string,
+) =>
+  db
+    .selectFrom('sold_items')
+    .select([count, sumOf('price')])
+    .where('shop_id', '=', $.shopId)
+    .where('service_id', '=', serviceId)
     .where(within('paid_at', $))
-    .where(seenBy($.only))
-    .groupBy(['services.shop_id', 'services.id']),
+    .where(seenBy($.only));
+
+const readSales = prepared(
+  (db, $: Placeholders<Scope & { serviceId: string }>) =>
+    salesOf(db, $, $.serviceId),
 );
 
 const readOtherItems = prepared((db, $: Placeholders<Scope>) =>
-  db
-    .selectFrom('sold_items')
-    .select([sql<null>`null`.as('serviceId'), 'name', count, sumOf('price')])
-    .where('shop_id', '=', $.shopId)
-    .where('service_id', '=', NO_SERVICE)
-    .where(within('paid_at', $))
-    .where(seenBy($.only))
+  salesOf(db, $, NO_SERVICE)
+    .select([sql<null>`null`.as('serviceId'), 'name'])
     .groupBy('name'),
 );
+
+/** Most are completed, so those are counted as what the others leave. */
+async function tallyStatuses(db: Db, scope: Scope): Promise<Tally['statuses']> {
+  const [all] = await countAppointments(db, scope);
+  const others = await countUncompleted(db, scope);
+  return {
+    ...Object.fromEntries(others.map((row) => [row.status, row.count])),
+    completed: others.reduce((left, row) => left - row.count, all?.count ?? 0),
+  };
+}
+
+/** A service at a time: grouping the rows costs more than adding them up. */
+async function tallyServices(db: Db, scope: Scope): Promise<Tally['services']> {
+  const sold: Tally['services'] = [];
+  for (const service of await readServices(db, scope)) {
+    const [sales] = await readSales(db, { ...scope, ...service });
+    if (sales?.count) sold.push({ ...service, ...sales });
+  }
+  return [...sold, ...(await readOtherItems(db, scope))];
+}
 
 export async function tallyPeriod(
   { db, shopId, actor }: Reader,
@@ -95,14 +126,10 @@ export async function tallyPeriod(
       });
     }
   }
-  const [statuses = {}] = await readStatuses(db, whole);
   return {
     bars,
-    statuses,
-    services: [
-      ...(await readServices(db, whole)),
-      ...(await readOtherItems(db, whole)),
-    ],
+    statuses: await tallyStatuses(db, whole),
+    services: await tallyServices(db, whole),
     barbers: [...barbers.values()],
   };
 }
