@@ -1,6 +1,7 @@
 import { LIMITS } from '@barbershop/rules/limits';
 import type { Appointment } from '@barbershop/rules/records';
 import { MINUTE } from '@barbershop/rules/time';
+import { type Placeholders, prepared } from '../db/prepared';
 import { type AppointmentRow, type Db, flag } from '../db/tables';
 import { rowsOf, type Stamp } from '../records/rows';
 
@@ -34,15 +35,32 @@ export const toAppointmentRow = (
   record: JSON.stringify(booking),
 });
 
+/** Fields that leave an appointment where it is in its diary. */
+type Amendment = Partial<
+  Pick<Appointment, 'notes' | 'reminderAt' | 'reminderSent' | 'soonSent'>
+>;
+
+// Naming the other columns would rewrite every index, even with the same values.
+const writeAmendment = prepared((db, $: Placeholders<AppointmentRow>) =>
+  db
+    .updateTable('appointments')
+    .set({
+      rev: $.rev,
+      reminder_at: $.reminder_at,
+      reminder_sent: $.reminder_sent,
+      soon_sent: $.soon_sent,
+      record: $.record,
+    })
+    .where('shop_id', '=', $.shop_id)
+    .where('id', '=', $.id),
+);
+
 /** A change of the server's own, which counts as nobody's edit. */
-export function amendAppointment(
+export async function amendAppointment(
   { db, rev }: { db: Db; rev: number },
   row: AppointmentRow,
-  changes: Partial<Appointment>,
+  changes: Amendment,
 ): Promise<void> {
-  const amended = toAppointmentRow(
-    { ...toAppointment(row), ...changes },
-    { rev },
-  );
-  return appointmentRows.save(db, { ...amended, field_times: row.field_times });
+  const amended = { ...toAppointment(row), ...changes };
+  await writeAmendment(db, toAppointmentRow(amended, { rev }));
 }
