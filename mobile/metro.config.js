@@ -25,11 +25,13 @@ const UNUSED_ON_WEB = [
     /\/react-native-gesture-handler\/.*\/Gestures\.js$/,
     /^\.\/handlers\/(?!Pan)/,
   ],
-  // React Navigation's own header and tab bar, which ours replace.
-  [/\/@react-navigation\//, /^(color|\.\/Header\/Header\.js)$/],
+  // The navigators' own views, which `navigators.web.tsx` replaces.
+  [
+    /\/@react-navigation\/(bottom-tabs|native-stack)\//,
+    /\/(views|TransitionConfigs)\//,
+  ],
   [/\/expo-router\//, /\/Sitemap$/],
   [/\/expo-crypto\//, /^\.\/aes$/],
-  [/\/react-native-svg\//, /^\.\/(xml|deprecated|utils\/fetchData)$/],
   [
     /\/react-native-web\/dist\/index\.js$/,
     /\/(Button|CheckBox|LayoutAnimation|PanResponder|Picker|ProgressBar|SectionList|Switch|TouchableHighlight)$/,

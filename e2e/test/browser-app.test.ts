@@ -107,7 +107,7 @@ function releases() {
   });
   const page = join(webDir, 'index.html');
   const html = readFileSync(page, 'utf8');
-  const [, oldScript] = /\/app\/([^"]*entry-\w+\.js)/.exec(html);
+  const [, oldScript] = /\/app\/([^"]*index-\w+\.js)/.exec(html);
   const newScript = oldScript.replace(/\w+\.js$/, `${'2'.repeat(32)}.js`);
   async function publish() {
     const code = readFileSync(join(webDir, oldScript), 'utf8');

@@ -41,6 +41,13 @@ export interface Listener {
   ended(): void;
 }
 
+export interface SaveOptions {
+  /** The server may still refuse all the changes, for a short while. */
+  awaitVerdict?: boolean;
+  /** Runs in the turn that shows the stored changes, so that one render draws both. */
+  onShown?: () => void;
+}
+
 export interface Saved {
   verdict: Promise<Verdict>;
 }
@@ -115,10 +122,12 @@ export class Engine {
 
   /**
    * Checks the changes, stores them together and shows them. It throws a
-   * `Refusal` or `StorageFull`, and then nothing has changed. With
-   * `awaitVerdict` the server may still refuse them all, for a short while.
+   * `Refusal` or `StorageFull`, and then nothing has changed.
    */
-  save(changes: Change[], { awaitVerdict = false } = {}): Promise<Saved> {
+  save(
+    changes: Change[],
+    { awaitVerdict, onShown }: SaveOptions = {},
+  ): Promise<Saved> {
     return this.writes.run(async () => {
       const { book, online } = this.state;
       if (!book || this.stopped) throw new Unreachable();
@@ -138,6 +147,7 @@ export class Engine {
           : Promise.resolve(null);
       this.publish(this.state.online);
       this.pacer.wake();
+      onShown?.();
       await this.cache.keepNeededClients(this.known);
       return { verdict };
     });

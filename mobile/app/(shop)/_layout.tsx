@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { ResumeBooking } from '@/src/components/booking/ResumeBooking';
 import { SecondTapShield } from '@/src/components/booking/SecondTapShield';
 import { ShopAlerts } from '@/src/components/offline/ShopAlerts';
-import { STACK } from '@/src/components/shell/stack';
+import { STACK } from '@/src/components/shell/navigators';
 import { TextHost } from '@/src/components/texts/TextHost';
 import { useServicesAfterCreate } from '@/src/hooks/shop/useServicesAfterCreate';
 import { preloadScreens } from '@/src/screens/deferred';

@@ -54,10 +54,14 @@ export async function saveBooking(booking: Booking): Promise<void> {
   const { opening } = draft;
   const memberId = currentBook().me.id;
   const changes = changesOf({ values, opening, plan, textSkipped, newId });
-  const saved = await save(changes, { awaitVerdict: true });
-  haptics.success();
-  catchSecondTap();
-  booking.leave(() => leaveForm(draft, plan));
+  const saved = await save(changes, {
+    awaitVerdict: true,
+    onShown() {
+      haptics.success();
+      catchSecondTap();
+      booking.leave(() => leaveForm(draft, plan));
+    },
+  });
 
   const refusal = await saved.verdict;
   if (refusal) {

@@ -2,7 +2,7 @@
 import type { Book } from '@barbershop/sync/book';
 import type { Change } from '@barbershop/sync/change';
 import { Device } from '@barbershop/sync/device';
-import type { Saved } from '@barbershop/sync/engine';
+import type { Saved, SaveOptions } from '@barbershop/sync/engine';
 import { Unreachable } from '@barbershop/sync/errors';
 import type { Notice } from '@barbershop/sync/settle';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -70,7 +70,7 @@ export function currentBook(): Book {
 /** Stores the changes together and shows them; see `Engine.save`. */
 export async function save(
   changes: Change[],
-  options?: { awaitVerdict: boolean },
+  options?: SaveOptions,
 ): Promise<Saved> {
   if (!device.engine) throw new Unreachable();
   return device.engine.save(changes, options);

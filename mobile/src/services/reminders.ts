@@ -57,7 +57,8 @@ function follow(state: DeviceState, before: DeviceState): void {
   if (phase === 'open' && book) {
     if (online && (entered || !before.online)) void register(book);
     if (entered || READ.some((part) => book[part] !== before.book?.[part]))
-      announce();
+      // After the frame that shows the change.
+      setTimeout(() => announce());
   } else if (entered && ['signedOut', 'noShop', 'ended'].includes(phase)) {
     registered = null;
     announcer.clear().catch(ignore);

@@ -1,19 +1,9 @@
 import { Tabs } from 'expo-router';
-import { OfflineBanner } from '@/src/components/banners/OfflineBanner';
-import { sceneLayout } from '@/src/components/shell/Scene';
-import { TabBar } from '@/src/components/shell/TabBar';
+import { TABS } from '@/src/components/shell/navigators';
 
 export default function TabsLayout() {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={sceneLayout}
-      tabBar={(props) => (
-        <OfflineBanner>
-          <TabBar {...props} />
-        </OfflineBanner>
-      )}
-    >
+    <Tabs {...TABS}>
       <Tabs.Screen name="agenda" />
     </Tabs>
   );

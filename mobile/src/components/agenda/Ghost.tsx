@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text } from '@/src/components/common/Text';
 import { RADIUS, SHADOW } from '@/src/constants/theme';
 import type { MoveState } from '@/src/hooks/agenda/useMoveState';
@@ -10,10 +10,7 @@ import { t } from '@/src/i18n';
 import type { Box } from '@/src/lib/agenda/grid';
 import { bareTime } from '@/src/lib/agenda/words';
 import { clientName } from '@/src/lib/lookups';
-
-import { GLIDING } from './board';
-
-const GLIDE_MS = 60;
+import { Glider } from './motion';
 
 /** The carried booking where it would land, in red if it may not. */
 export function Ghost({
@@ -26,34 +23,21 @@ export function Ghost({
   const { colors } = useTheme();
   const format = useFormat();
   const client = useBook((book) => clientName(book, move.booking.clientId));
-  const { left: x, top: y, width, height } = box;
-  const [place] = useState(() => new Animated.ValueXY({ x, y }));
-  useEffect(() => {
-    Animated.timing(place, {
-      toValue: { x, y },
-      duration: GLIDE_MS,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [place, x, y]);
-
+  const { left, top, width, height } = box;
   const [fill, ink] = move.problem
     ? (['danger', 'onDanger'] as const)
     : (['primary', 'onPrimary'] as const);
   const time = bareTime(format.time(move.to.start));
   return (
-    <Animated.View
+    <Glider
+      x={left}
+      y={top}
       aria-hidden
       testID="ghost"
       style={[
         styles.ghost,
-        GLIDING,
         width > 2 * height && styles.flat,
-        {
-          width,
-          height,
-          backgroundColor: colors[fill],
-          transform: place.getTranslateTransform(),
-        },
+        { width, height, backgroundColor: colors[fill] },
       ]}
     >
       <Text variant={width < 60 ? 'smallStrong' : 'strong'} color={ink}>
@@ -69,7 +53,7 @@ export function Ghost({
           {move.problem ? t('booking.slotTaken') : client}
         </Text>
       )}
-    </Animated.View>
+    </Glider>
   );
 }
 

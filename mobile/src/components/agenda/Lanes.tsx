@@ -1,6 +1,6 @@
 import { overlaps } from '@barbershop/rules/time';
 import { Fragment, type ReactElement, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { View } from '@/src/components/host/View';
 import { boxOf } from '@/src/lib/agenda/grid';
 import { AwayBlock } from './AwayBlock';
@@ -20,8 +20,8 @@ export function Lanes(page: Page): ReactElement {
   const { plan, grid, sight } = page;
   const { lanes } = plan;
   const earlier = useDeferredValue<Page | null>(page, null);
-  const caughtUp = earlier?.plan.day === plan.day;
-  const rest = caughtUp ? page : earlier;
+  const stale = !!earlier && earlier.plan.day !== plan.day;
+  const rest = stale ? earlier : page;
   return (
     <>
       <Backdrop lanes={lanes} grid={grid} />
@@ -44,8 +44,8 @@ export function Lanes(page: Page): ReactElement {
           />
         </Fragment>
       ))}
-      <View style={[styles.rest, !caughtUp && styles.hidden]}>
-        {rest && <Remainder {...rest} />}
+      <View style={[styles.rest, stale && styles.hidden]}>
+        <Remainder {...rest} bare={!earlier} />
       </View>
       <MoveLayer grid={grid} lanes={lanes} />
     </>
@@ -54,5 +54,8 @@ export function Lanes(page: Page): ReactElement {
 
 const styles = StyleSheet.create({
   rest: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
-  hidden: { display: 'none' },
+  hidden: Platform.select<ViewStyle>({
+    web: { contentVisibility: 'hidden' } as ViewStyle,
+    default: { display: 'none' },
+  }),
 });

@@ -1,12 +1,13 @@
-import { type ReactElement, useState } from 'react';
-import { Animated, Platform, ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { View } from '@/src/components/host/View';
 import { useBoard } from '@/src/hooks/agenda/useBoard';
 import { RULER_HEIGHT, laneOffset, rowsGrid } from '@/src/lib/agenda/grid';
-import { GLIDING, type BoardProps } from './board';
+import type { BoardProps } from './board';
 import { DragArea } from './DragArea';
 import { HourLabels } from './HourLabels';
 import { Lanes } from './Lanes';
+import { Ruler, SideScroll, useLink } from './motion';
 import { RowName } from './RowName';
 
 /** A row for each barber. The hours stay at the top and the names at the left. */
@@ -24,22 +25,13 @@ export function RowsBoard({
     view: { ...size, height: size.height - rulerHeight },
   };
   const { scroller, sight } = useBoard(surface, today);
-  const [ruler] = useState(() => {
-    const x = new Animated.Value(0);
-    return {
-      shift: { transform: [{ translateX: Animated.multiply(x, -1) }] },
-      follow: Animated.event([{ nativeEvent: { contentOffset: { x } } }], {
-        useNativeDriver: Platform.OS !== 'web',
-        listener: scroller.scrolledAcross,
-      }),
-    };
-  });
+  const link = useLink();
   return (
     <>
       <View style={[styles.ruler, { height: rulerHeight }]}>
-        <Animated.View style={[GLIDING, ruler.shift]}>
+        <Ruler link={link}>
           <HourLabels grid={grid} />
-        </Animated.View>
+        </Ruler>
       </View>
       <DragArea surface={surface} scroller={scroller}>
         <ScrollView
@@ -47,18 +39,11 @@ export function RowsBoard({
           onScroll={scroller.scrolledDown}
           scrollEventThrottle={1}
         >
-          <Animated.ScrollView
-            horizontal
-            ref={(view: ScrollView | null) => scroller.attach('x', view)}
-            tabIndex={0}
-            onScroll={ruler.follow}
-            scrollEventThrottle={1}
-            showsHorizontalScrollIndicator={false}
-          >
+          <SideScroll link={link} scroller={scroller}>
             <View style={grid.content}>
               <Lanes plan={plan} grid={grid} sight={sight} />
             </View>
-          </Animated.ScrollView>
+          </SideScroll>
           {plan.lanes.map((lane, index) => (
             <RowName
               key={lane.member.id}

@@ -1,6 +1,5 @@
 import type { Day } from '@barbershop/rules/records';
 import type { Span } from '@barbershop/rules/time';
-import { Platform, type ViewStyle } from 'react-native';
 import type { Grid, Size } from '@/src/lib/agenda/grid';
 import type { DayPlan } from '@/src/lib/agenda/plan';
 
@@ -17,8 +16,3 @@ export interface Page {
   /** The stretch that is on the screen when the day opens. */
   sight: Span;
 }
-
-/** A browser then moves the view without painting the board again. */
-export const GLIDING = Platform.select({
-  web: { willChange: 'transform' } as ViewStyle,
-});

@@ -4,7 +4,7 @@ import type { PlainTextProps } from './props';
 
 addCss(`
 :where(.text) { display: inline; text-align: start; white-space: pre-wrap; overflow-wrap: break-word; }
-:where(.line) { max-width: 100%; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; overflow-wrap: normal; }
+:where(.line) { min-width: 0; min-height: 0; max-width: 100%; overflow: clip; text-overflow: ellipsis; white-space: nowrap; overflow-wrap: normal; }
 :where(.lines) { display: -webkit-box; -webkit-box-orient: vertical; max-width: 100%; overflow: clip; text-overflow: ellipsis; }
 :where(.selectable) { -webkit-user-select: text; user-select: text; }`);
 

@@ -58,7 +58,7 @@ export function attributesOf(
 }
 
 addCss(`
-:where(.view, .text) { position: relative; box-sizing: border-box; margin: 0; padding: 0;
+:where(.view, .text) { box-sizing: border-box; margin: 0; padding: 0;
   border: 0 solid black; background-color: transparent; }
-:where(.view) { display: flex; flex-direction: column; flex-shrink: 0; align-items: stretch;
+:where(.view) { position: relative; display: flex; flex-direction: column; flex-shrink: 0; align-items: stretch;
   align-content: flex-start; min-width: 0; min-height: 0; z-index: 0; }`);

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { FindingShopScreen } from '@/src/screens/FindingShopScreen';
 import { useDevice } from '@/src/store/useDevice';
-import { STACK } from './stack';
+import { STACK } from './navigators';
 
 /** Each phase has its own screens, and opens on the first of them. */
 export function RootStack(): ReactElement | null {

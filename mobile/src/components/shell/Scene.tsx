@@ -1,28 +1,30 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { View } from '@/src/components/host/View';
 
+interface Props {
+  covered: boolean;
+  children: ReactNode;
+}
+
 /**
- * In a browser a covered screen keeps its layout and scroll position, so going
- * back costs nothing. This takes it out of sight and of the keyboard's reach.
+ * A screen in a browser. Covered, it is out of sight and of the keyboard's
+ * reach but keeps its layout and scroll position, so going back costs little.
  */
-function Scene({ children }: { children: ReactNode }): ReactElement {
-  const focused = useIsFocused();
+export function Scene({ covered, children }: Props): ReactElement {
   return (
-    <View style={[styles.scene, !focused && styles.covered]}>{children}</View>
+    <View
+      aria-hidden={covered}
+      style={[styles.scene, covered && styles.covered]}
+    >
+      {children}
+    </View>
   );
 }
 
-export const sceneLayout =
-  Platform.OS === 'web'
-    ? ({ children }: { children: ReactNode }): ReactElement => (
-        <Scene>{children}</Scene>
-      )
-    : undefined;
-
 const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  // Unlike `visibility`, it is not inherited, so nothing inside is restyled.
-  covered: { contentVisibility: 'hidden' } as ViewStyle,
+  // A change inside lays out nothing around it.
+  scene: { ...StyleSheet.absoluteFillObject, contain: 'strict' } as ViewStyle,
+  // Neither is inherited, so nothing inside is restyled.
+  covered: { contentVisibility: 'hidden', zIndex: -1 } as ViewStyle,
 });

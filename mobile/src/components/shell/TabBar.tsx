@@ -1,4 +1,3 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Menu from 'lucide-react-native/icons/menu';
@@ -6,6 +5,8 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '@/src/components/banners/OfflineBanner';
 import { Tap } from '@/src/components/common/Tap';
 import { Text } from '@/src/components/common/Text';
 import { View } from '@/src/components/host/View';
@@ -21,59 +22,62 @@ const TABS = [
   ['more', Menu],
 ] as const;
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactElement {
+interface Props {
+  current?: { name: string };
+  onPick: (name: string) => void;
+}
+
+export function TabBar({ current, onPick }: Props): ReactElement {
   const { colors } = useTheme();
-  const current = state.routes[state.index]?.name;
+  const insets = useSafeAreaInsets();
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        {
-          backgroundColor: colors.card,
-          borderColor: colors.line,
-          paddingBottom: insets.bottom,
-        },
-      ]}
-    >
-      {TABS.map(([name, Icon]) => {
-        const on = name === current;
-        const ink = on ? 'primary' : 'soft';
-        return (
-          <Tap
-            key={name}
-            role="tab"
-            aria-selected={on}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <View
-              style={[
-                styles.icon,
-                on && { backgroundColor: colors.fillStrong },
-              ]}
+    <OfflineBanner>
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {
+            backgroundColor: colors.card,
+            borderColor: colors.line,
+            paddingBottom: insets.bottom,
+          },
+        ]}
+      >
+        {TABS.map(([name, Icon]) => {
+          const on = name === current?.name;
+          const ink = on ? 'primary' : 'soft';
+          return (
+            <Tap
+              key={name}
+              role="tab"
+              aria-selected={on}
+              onPress={() => onPick(name)}
+              style={styles.tab}
             >
-              <Icon
-                size={22}
-                strokeWidth={on ? 2.4 : 1.8}
-                color={colors[ink]}
-              />
-            </View>
-            <Text
-              variant="smallStrong"
-              color={ink}
-              maxFontSizeMultiplier={1.25}
-            >
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Tap>
-        );
-      })}
-    </View>
+              <View
+                style={[
+                  styles.icon,
+                  on && { backgroundColor: colors.fillStrong },
+                ]}
+              >
+                <Icon
+                  size={22}
+                  strokeWidth={on ? 2.4 : 1.8}
+                  color={colors[ink]}
+                />
+              </View>
+              <Text
+                variant="smallStrong"
+                color={ink}
+                maxFontSizeMultiplier={1.25}
+              >
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </OfflineBanner>
   );
 }
 

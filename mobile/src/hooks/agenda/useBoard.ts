@@ -46,6 +46,8 @@ export function useBoard(surface: Surface, today: Day): Board {
   const [scroller] = useState(() => new Scroller());
   const aim = useAgenda((state) => state.aim);
   const sight = sightOf(surface, aim, today);
+  const [opened, setOpened] = useState({ day: plan.day, sight });
+  if (opened.day !== plan.day) setOpened({ day: plan.day, sight });
 
   useLayoutEffect(() => {
     scroller.limit({
@@ -77,5 +79,5 @@ export function useBoard(surface: Surface, today: Day): Board {
     if (Platform.OS !== 'web') requestAnimationFrame(go);
   });
 
-  return { scroller, sight };
+  return { scroller, sight: opened.sight };
 }

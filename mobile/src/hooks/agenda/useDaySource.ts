@@ -1,21 +1,28 @@
 import type { Span } from '@barbershop/rules/time';
-import { rowsWithin } from '@barbershop/sync/book';
-import { useShallow } from 'zustand/react/shallow';
+import type { Book } from '@barbershop/sync/book';
+import { useMemo } from 'react';
 import { useBook } from '@/src/hooks/useBook';
-import { bookingsWithin } from '@/src/lib/agenda/bookings';
 import type { DaySource } from '@/src/lib/agenda/plan';
-import { bookableBarbers } from '@/src/lib/lookups';
+import { sameSource, sourceOf } from '@/src/lib/agenda/source';
+import { memoizeOn } from '@/src/lib/memoize';
+
+function selectorFor(
+  range: Span,
+  onlyId: string | null,
+): (book: Book) => DaySource {
+  let last: DaySource | undefined;
+  return memoizeOn((book) => {
+    const next = sourceOf(book, range, onlyId);
+    return last && sameSource(last, next) ? last : (last = next);
+  });
+}
 
 /** The records of a stretch. A change on any other day renders nothing. */
-export function useDaySource(range: Span, onlyId: string | null): DaySource {
-  const shop = useBook((book) => book.shop);
-  const members = useBook((book) => book.members);
-  const barbers = useBook(bookableBarbers);
-  const bookings = useBook(
-    useShallow((book) => bookingsWithin(book.appointments, range)),
+export function useDaySource(
+  { start, end }: Span,
+  onlyId: string | null,
+): DaySource {
+  return useBook(
+    useMemo(() => selectorFor({ start, end }, onlyId), [start, end, onlyId]),
   );
-  const absences = useBook(
-    useShallow((book) => rowsWithin(book.absences, range)),
-  );
-  return { shop, members, barbers, onlyId, bookings, absences };
 }

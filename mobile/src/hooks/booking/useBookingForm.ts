@@ -8,6 +8,7 @@ import { useBook } from '@/src/hooks/useBook';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { t } from '@/src/i18n';
 import { planOf, type Plan } from '@/src/lib/booking/plan';
+import { checkValues } from '@/src/lib/booking/schema';
 import { usualServices } from '@/src/lib/booking/suggestions';
 import type {
   BookingValues,
@@ -54,8 +55,8 @@ export function useBookingForm(route: FormRoute): BookingForm {
   const { control } = fields;
   const { errors } = useFormState({ control });
   // While the form slides away it must not see its own booking as being in the way.
-  const [bookAtSave, setBookAtSave] = useState<Book | null>(null);
-  const book = useBook((live) => bookAtSave ?? live);
+  const bookAtSave = useRef<Book | null>(null);
+  const book = useBook((live) => bookAtSave.current ?? live);
   const plan = planOf(book, values, opening);
   const [fault, setFault] = useState(refusal ? faultInPlan(plan) : null);
   const saving = useRef(false);
@@ -82,7 +83,7 @@ export function useBookingForm(route: FormRoute): BookingForm {
   const refuse = (found: Fault): void => {
     saving.current = false;
     haptics.refuse();
-    setBookAtSave(null);
+    bookAtSave.current = null;
     setFault(found);
   };
 
@@ -96,7 +97,7 @@ export function useBookingForm(route: FormRoute): BookingForm {
       toastError(t('booking.move.unchanged'));
       return refuse(null);
     }
-    setBookAtSave(latest);
+    bookAtSave.current = latest;
     const draft = { route, opening, values: fields.getValues() };
     saveBooking({ draft, clean, plan: checked, textSkipped, leave }).catch(
       (error: unknown) => {
@@ -130,8 +131,11 @@ export function useBookingForm(route: FormRoute): BookingForm {
     save({ textSkipped = false } = {}) {
       if (saving.current) return;
       saving.current = true;
+      const checked = checkValues(currentBook(), fields.getValues(), opening);
+      // A sound form skips the library's submit, which renders it once more.
+      if ('start' in checked.values) return submit(checked.values, textSkipped);
       void fields.handleSubmit(
-        (clean) => submit(clean, textSkipped),
+        () => refuse(null),
         (found) => refuse(faultInFields(found)),
       )();
     },

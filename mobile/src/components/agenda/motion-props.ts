@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import type { ViewProps } from '@/src/components/host/props';
+import type { Point } from '@/src/lib/agenda/grid';
+import type { Scroller } from '@/src/lib/agenda/scroller';
+
+export const GLIDE_MS = 60;
+
+/** Follows the `SideScroll` that has the same link. */
+export interface RulerProps<Link> {
+  link: Link;
+  children: ReactNode;
+}
+
+export interface SideScrollProps<Link> extends RulerProps<Link> {
+  scroller: Scroller;
+}
+
+/** Slides to its place whenever that changes. */
+export type GliderProps = ViewProps & Point;
