@@ -49,11 +49,15 @@ export const editColumns = (
 export const ownRowsOnly = (actor: Actor): string | null =>
   actor.role === 'owner' ? null : actor.id;
 
-/** `maySee` in SQL, given the result of `ownRowsOnly`. */
+/**
+ * `maySee` in SQL, given the result of `ownRowsOnly`. The first test saves
+ * reading the column of each row for an owner.
+ */
 export const seenBy = (
   only: Expression<string | null> | string | null,
   column = 'member_id',
-): Expression<SqlBool> => sql`coalesce(${sql.ref(column)} = ${only}, true)`;
+): Expression<SqlBool> => sql`(cast(${only} as text) is null
+  or coalesce(${sql.ref(column)} = ${only}, true))`;
 
 export interface Rows<Row> {
   find(scope: InShop, id: string): Promise<Row | undefined>;
