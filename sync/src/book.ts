@@ -61,6 +61,12 @@ export class Draft {
     this.writable(table).set(row.id, row);
   }
 
+  putAll<T extends Table>(table: T, rows: readonly Records[T][]): void {
+    if (!rows.length) return;
+    const writable = this.writable(table);
+    for (const row of rows) writable.set(row.id, row);
+  }
+
   remove(table: Table, id: string): void {
     if (this.tables[table].has(id)) this.writable(table).delete(id);
   }
@@ -71,7 +77,7 @@ export function withDeltas(tables: Tables, deltas: Delta[]): Tables {
   for (const { changes, removed } of deltas) {
     for (const table of TABLES) {
       for (const id of removed[table] ?? []) draft.remove(table, id);
-      for (const row of changes[table] ?? []) draft.put(table, row);
+      draft.putAll(table, changes[table] ?? []);
     }
   }
   return draft.tables;

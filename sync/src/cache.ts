@@ -95,8 +95,7 @@ export class Cache {
         if (key === this.positionKey) position = JSON.parse(value) as Position;
         if (!table) continue;
         const [count, rows] = JSON.parse(value) as [number, Column];
-        for (const row of unpackRows(rows, count))
-          draft.put(table, row as Records[Table]);
+        draft.putAll(table, unpackRows(rows, count) as Records[Table][]);
         this.sizes.set(shard, value.length);
       }
       if (position && !position.allClients) this.level = 'lean';

@@ -49,6 +49,9 @@ async function register({ me }: Book): Promise<void> {
   }
 }
 
+/** The frame that shows a change comes first. */
+const SETTLE_MS = 100;
+
 const READ = ['appointments', 'notifications', 'clients', 'shop'] as const;
 
 function follow(state: DeviceState, before: DeviceState): void {
@@ -57,8 +60,7 @@ function follow(state: DeviceState, before: DeviceState): void {
   if (phase === 'open' && book) {
     if (online && (entered || !before.online)) void register(book);
     if (entered || READ.some((part) => book[part] !== before.book?.[part]))
-      // After the frame that shows the change.
-      setTimeout(() => announce());
+      setTimeout(() => announce(), SETTLE_MS);
   } else if (entered && ['signedOut', 'noShop', 'ended'].includes(phase)) {
     registered = null;
     announcer.clear().catch(ignore);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useBlockFacts } from '@/src/hooks/agenda/useBlockFacts';
+import type { FactsOf } from '@/src/hooks/agenda/useBlockFacts';
 import { useBook } from '@/src/hooks/useBook';
 import { boxOf, type Grid } from '@/src/lib/agenda/grid';
 import type { Placed } from '@/src/lib/agenda/plan';
@@ -11,11 +11,16 @@ interface Props {
   blocks: Placed[];
   index: number;
   grid: Grid;
+  factsOf: FactsOf;
 }
 
 /** Keyed by position, so that another day reuses the views of this one. */
-export function LaneBlocks({ blocks, index, grid }: Props): ReactElement[] {
-  const factsOf = useBlockFacts();
+export function LaneBlocks({
+  blocks,
+  index,
+  grid,
+  factsOf,
+}: Props): ReactElement[] {
   const services = useBook((book) => book.services);
   const liftedId = useMove((state) => state.move?.id);
   return blocks.map(({ booking, ...span }, n) => (

@@ -1,7 +1,7 @@
 import { canBePicked } from '@barbershop/rules/free-times';
 import type { Span } from '@barbershop/rules/time';
 import type { ReactElement } from 'react';
-import { useBlockFacts } from '@/src/hooks/agenda/useBlockFacts';
+import type { FactsOf } from '@/src/hooks/agenda/useBlockFacts';
 import { useBook, useIsOwner } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { boxOf, type Grid } from '@/src/lib/agenda/grid';
@@ -14,11 +14,16 @@ interface Props {
   lane: Lane;
   index: number;
   grid: Grid;
+  factsOf: FactsOf;
 }
 
 /** A lane's bookings and free slots as buttons, in time order for a screen reader. */
-export function LaneButtons({ lane, index, grid }: Props): ReactElement[] {
-  const factsOf = useBlockFacts();
+export function LaneButtons({
+  lane,
+  index,
+  grid,
+  factsOf,
+}: Props): ReactElement[] {
   const zone = useBook((book) => book.shop.timeZone);
   const isOwner = useIsOwner();
   const format = useFormat();

@@ -2,6 +2,7 @@ import { overlaps } from '@barbershop/rules/time';
 import { Fragment, type ReactElement, useDeferredValue } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { View } from '@/src/components/host/View';
+import { useBlockFacts } from '@/src/hooks/agenda/useBlockFacts';
 import { boxOf } from '@/src/lib/agenda/grid';
 import { AwayBlock } from './AwayBlock';
 import { Backdrop } from './Backdrop';
@@ -12,15 +13,16 @@ import { NowLine } from './NowLine';
 import { Remainder } from './Remainder';
 
 /**
- * The scrolling content of either board, from the back to the front. A new day
- * draws what is in sight at once; the old day's remainder hides until the new
- * one's has been rendered in the background.
+ * The scrolling content of either board, from the back to the front. What is
+ * brought into view is drawn at once; the old remainder hides until the new
+ * one has been rendered in the background.
  */
-export function Lanes(page: Page): ReactElement {
-  const { plan, grid, sight } = page;
+export function Lanes({ plan, grid, sight }: Page): ReactElement {
   const { lanes } = plan;
-  const earlier = useDeferredValue<Page | null>(page, null);
-  const stale = !!earlier && earlier.plan.day !== plan.day;
+  const factsOf = useBlockFacts();
+  const page = { plan, grid, sight, factsOf };
+  const earlier = useDeferredValue<typeof page | null>(page, null);
+  const stale = !!earlier && earlier.sight !== sight;
   const rest = stale ? earlier : page;
   return (
     <>
@@ -41,6 +43,7 @@ export function Lanes(page: Page): ReactElement {
             blocks={blocks.filter((block) => overlaps(block, sight))}
             index={index}
             grid={grid}
+            factsOf={factsOf}
           />
         </Fragment>
       ))}

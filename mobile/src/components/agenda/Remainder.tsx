@@ -1,10 +1,12 @@
 import { overlaps, type Span } from '@barbershop/rules/time';
 import { Fragment, memo, type ReactElement } from 'react';
+import type { FactsOf } from '@/src/hooks/agenda/useBlockFacts';
 import type { Page } from './board';
 import { LaneBlocks } from './LaneBlocks';
 import { LaneButtons } from './LaneButtons';
 
 interface Props extends Page {
+  factsOf: FactsOf;
   /** Only the buttons of the blocks in sight, for the board's very first frame. */
   bare: boolean;
 }
@@ -14,6 +16,7 @@ export const Remainder = memo(function Remainder({
   plan,
   grid,
   sight,
+  factsOf,
   bare,
 }: Props): ReactElement[] {
   const inSight = (block: Span): boolean => overlaps(block, sight);
@@ -23,6 +26,7 @@ export const Remainder = memo(function Remainder({
         blocks={bare ? [] : lane.blocks.filter((block) => !inSight(block))}
         index={index}
         grid={grid}
+        factsOf={factsOf}
       />
       <LaneButtons
         lane={
@@ -37,6 +41,7 @@ export const Remainder = memo(function Remainder({
         }
         index={index}
         grid={grid}
+        factsOf={factsOf}
       />
     </Fragment>
   ));

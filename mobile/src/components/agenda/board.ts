@@ -13,6 +13,6 @@ export interface BoardProps {
 export interface Page {
   plan: DayPlan;
   grid: Grid;
-  /** The stretch that is on the screen when the day opens. */
+  /** The stretch that was last brought into view. */
   sight: Span;
 }

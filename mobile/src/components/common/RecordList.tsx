@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useDeferredValue } from 'react';
 
 interface Props<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -15,11 +15,15 @@ const NOT_HELD = { disabled: true };
 // Each batch of the first draw costs a layout, and each spare row a render.
 const FIRST_DRAW = { initialDrawBatchSize: 6 };
 const SPARE_POINTS = 100;
+// The list estimates a place for every row that it is given.
+const FIRST_ROWS = 30;
 
 /** A list of `RecordRow`s of any length. It draws only those in view. */
-export function RecordList<Item extends { id: string }>(
-  props: Props<Item>,
-): ReactElement {
+export function RecordList<Item extends { id: string }>({
+  data,
+  ...props
+}: Props<Item>): ReactElement {
+  const settled = useDeferredValue(true, false);
   return (
     <FlashList
       tabIndex={0}
@@ -28,6 +32,7 @@ export function RecordList<Item extends { id: string }>(
       maintainVisibleContentPosition={NOT_HELD}
       overrideProps={FIRST_DRAW}
       drawDistance={SPARE_POINTS}
+      data={settled ? data : data?.slice(0, FIRST_ROWS)}
       {...props}
     />
   );

@@ -16,7 +16,9 @@ export interface BlockFacts {
   unsynced: boolean;
 }
 
-export function useBlockFacts(): (booking: Appointment) => BlockFacts {
+export type FactsOf = (booking: Appointment) => BlockFacts;
+
+export function useBlockFacts(): FactsOf {
   const clients = useBook((book) => book.clients);
   const unsynced = useDevice((state) => state.unsynced);
   const format = useFormat();

@@ -1,12 +1,13 @@
 import type { Day } from '@barbershop/rules/records';
 import type { Span } from '@barbershop/rules/time';
-import { useRef, useLayoutEffect, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import type { Surface } from '@/src/lib/agenda/dragger';
 import {
   DOCK_ROOM,
   laneOffset,
   offsetOf,
+  stretchAt,
   stretchFrom,
   timeAt,
 } from '@/src/lib/agenda/grid';
@@ -17,13 +18,8 @@ import { useAgenda, type Aim } from '@/src/store/useAgenda';
 
 interface Board {
   scroller: Scroller;
-  /** The stretch that the day opens at. */
+  /** The stretch that was last brought into view. */
   sight: Span;
-}
-
-function sightOf({ plan, grid, view }: Surface, aim: Aim, today: Day): Span {
-  const at = aim.at ?? (plan.day === today ? now() : plan.begins);
-  return stretchFrom(grid, view, leadInto(plan, at));
 }
 
 function isInSight(
@@ -40,14 +36,43 @@ function isInSight(
   );
 }
 
+/** A day or a request to scroll, and the stretch that it brings into view. */
+interface Opening {
+  day: Day;
+  aim: Aim;
+  sight: Span;
+  /** What was asked for is in view already. */
+  stays: boolean;
+}
+
+function openingOf(
+  surface: Surface,
+  aim: Aim,
+  today: Day,
+  scroller?: Scroller,
+): Opening {
+  const { plan, grid, view } = surface;
+  const stays = !!scroller && !!aim.at && isInSight(surface, scroller, aim.at);
+  const at = aim.at ?? (plan.day === today ? now() : plan.begins);
+  const sight = stays
+    ? stretchAt(grid, view, grid.rows ? scroller.at.x : scroller.at.y)
+    : stretchFrom(grid, view, leadInto(plan, at));
+  return { day: plan.day, aim, sight, stays };
+}
+
 /** Scrolls a day to now, to its first booking, or to where it was asked to. */
 export function useBoard(surface: Surface, today: Day): Board {
   const { plan, grid, view } = surface;
   const [scroller] = useState(() => new Scroller());
   const aim = useAgenda((state) => state.aim);
-  const sight = sightOf(surface, aim, today);
-  const [opened, setOpened] = useState({ day: plan.day, sight });
-  if (opened.day !== plan.day) setOpened({ day: plan.day, sight });
+  // A booking that arrives or changes must not move the board.
+  const [last, setLast] = useState(() => openingOf(surface, aim, today));
+  const sameDay = last.day === plan.day;
+  const opening =
+    sameDay && last.aim === aim
+      ? last
+      : openingOf(surface, aim, today, sameDay ? scroller : undefined);
+  if (opening !== last) setLast(opening);
 
   useLayoutEffect(() => {
     scroller.limit({
@@ -56,12 +81,7 @@ export function useBoard(surface: Surface, today: Day): Board {
     });
   }, [scroller, grid, view]);
 
-  const aimed = useRef<{ day: Day; aim: Aim }>(null);
-  useLayoutEffect(() => {
-    // A booking that arrives or changes must not move the board.
-    const sameDay = aimed.current?.day === plan.day;
-    if (sameDay && aimed.current?.aim === aim) return;
-    aimed.current = { day: plan.day, aim };
+  const open = useEffectEvent(({ sight, stays }: Opening) => {
     const lane = plan.lanes.findIndex(
       ({ member }) => member.id === aim.memberId,
     );
@@ -70,7 +90,7 @@ export function useBoard(surface: Surface, today: Day): Board {
     if (grid.rows && lane >= 0) {
       scroller.to({ y: Math.min(top, Math.max(below, scroller.at.y)) });
     }
-    if (sameDay && aim.at && isInSight(surface, scroller, aim.at)) return;
+    if (stays) return;
     const offset = offsetOf(grid, sight.start);
     const go = (): void =>
       scroller.to(grid.rows ? { x: offset } : { y: offset });
@@ -78,6 +98,7 @@ export function useBoard(surface: Surface, today: Day): Board {
     // A phone sizes the new content after this effect, and stops a scroll at the old end.
     if (Platform.OS !== 'web') requestAnimationFrame(go);
   });
+  useLayoutEffect(() => open(opening), [opening]);
 
-  return { scroller, sight: opened.sight };
+  return { scroller, sight: opening.sight };
 }

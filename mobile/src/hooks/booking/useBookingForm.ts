@@ -133,7 +133,8 @@ export function useBookingForm(route: FormRoute): BookingForm {
       saving.current = true;
       const checked = checkValues(currentBook(), fields.getValues(), opening);
       // A sound form skips the library's submit, which renders it once more.
-      if ('start' in checked.values) return submit(checked.values, textSkipped);
+      if (!Object.keys(checked.errors).length)
+        return submit(checked.values as BookingValues, textSkipped);
       void fields.handleSubmit(
         () => refuse(null),
         (found) => refuse(faultInFields(found)),

@@ -160,16 +160,15 @@ export const contains = (box: Box, { x, y }: Point): boolean =>
   y >= box.top &&
   y < box.top + box.height;
 
-/** The stretch that fills `view` from just before `from`. */
-export function stretchFrom(grid: Grid, view: Size, from: number): Span {
+/** The stretch that fills `view` when it is scrolled by `wanted`, or as far as it goes. */
+export function stretchAt(grid: Grid, view: Size, wanted: number): Span {
   const [seen, whole] = grid.rows
     ? [view.width, grid.content.width]
     : [view.height, grid.content.height];
-
-  const offset = clamp(
-    offsetOf(grid, from) - MARGIN,
-    0,
-    Math.max(0, whole - seen),
-  );
+  const offset = clamp(wanted, 0, Math.max(0, whole - seen));
   return { start: timeAt(grid, offset), end: timeAt(grid, offset + seen) };
 }
+
+/** The stretch that fills `view` from just before `from`. */
+export const stretchFrom = (grid: Grid, view: Size, from: number): Span =>
+  stretchAt(grid, view, offsetOf(grid, from) - MARGIN);

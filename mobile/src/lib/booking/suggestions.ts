@@ -61,7 +61,9 @@ export function usualServices(book: Book, client?: Client): string[] {
 export const minutesOfServices = (book: Book, ids: string[]): number =>
   ids.reduce((sum, id) => sum + (book.services.get(id)?.durationMin ?? 0), 0);
 
-/** From 0 to 3: being due for a cut counts double, a habit of this hour of the week once. */
+const MOST_TIMELY = 3;
+
+/** Being due for a cut counts double, a habit of this hour of the week once. */
 function timeliness(client: Client, start: number): number {
   const { lastVisit, usualWeeks } = client.figures;
   if (!lastVisit)
@@ -91,11 +93,12 @@ export function likelyClients(
     if (client.deletedAt) continue;
     const loyal =
       client.favouriteMemberId === slot.memberId || regulars.has(client.id);
-    const score =
-      timeliness(client, slot.start) +
-      Number(loyal) -
-      (booked.has(client.id) ? 3 : 0);
-    if (score <= (best[count - 1]?.score ?? -Infinity)) continue;
+    const bonus = Number(loyal) - (booked.has(client.id) ? 3 : 0);
+    const toBeat = best[count - 1]?.score ?? -Infinity;
+    // Most cannot make the list whatever their dates, which are slow to read.
+    if (MOST_TIMELY + bonus <= toBeat) continue;
+    const score = timeliness(client, slot.start) + bonus;
+    if (score <= toBeat) continue;
     best.push({ client, score });
     best.sort((a, b) => b.score - a.score).splice(count);
   }
