@@ -18,6 +18,7 @@
       body {
         overflow: hidden;
         overscroll-behavior: none;
+        touch-action: manipulation;
         background: #f7f9fb;
       }
       @media (prefers-color-scheme: dark) {

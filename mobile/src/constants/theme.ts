@@ -82,6 +82,13 @@ export const DARK: Theme = {
   },
 };
 
+/** A six-digit colour made see-through, which costs less to draw than a view's opacity. */
+export const faded = (color: string, opacity: number): string =>
+  color +
+  Math.round(opacity * 255)
+    .toString(16)
+    .padStart(2, '0');
+
 export const STATUS_TONES: Record<Status, Tone> = {
   booked: 'info',
   confirmed: 'good',

@@ -13,6 +13,7 @@ import { ServiceSheet } from '@/src/components/services/ServiceSheet';
 import { OwnerOnly } from '@/src/components/shell/OwnerOnly';
 import { useBook, useIsOwner } from '@/src/hooks/useBook';
 import { servicesOnOffer } from '@/src/lib/lookups';
+import { returnToAgenda } from '@/src/lib/navigation';
 
 export function ServicesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -38,10 +39,7 @@ export function ServicesScreen(): ReactElement {
             onPress={() => setEditing('new')}
           />
           {readyToBook && (
-            <Button
-              label={t('services.toAgenda')}
-              onPress={() => router.dismissTo('/agenda')}
-            />
+            <Button label={t('services.toAgenda')} onPress={returnToAgenda} />
           )}
         </>
       }

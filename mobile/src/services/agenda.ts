@@ -2,11 +2,11 @@
 import type { Absence, Day } from '@barbershop/rules/records';
 import { router } from 'expo-router';
 import { t } from '@/src/i18n';
-import { appointmentHref } from '@/src/lib/appointment-href';
 import { choose, confirm } from '@/src/lib/dialog';
 import { formatFor } from '@/src/lib/format';
 import { barberName, servicesOnOffer } from '@/src/lib/lookups';
 import type { Destination } from '@/src/lib/moves';
+import { openAppointment } from '@/src/lib/navigation';
 import { toast, toastError } from '@/src/lib/toast';
 import { currentBook } from '@/src/services/device';
 import { moveAndText } from '@/src/services/move';
@@ -23,9 +23,6 @@ export function muteTaps(ms: number): void {
 const muted = (): boolean => performance.now() < mutedUntil;
 
 export const openServices = (): void => router.navigate('/services');
-
-export const openAppointment = (id: string): void =>
-  router.navigate(appointmentHref(id));
 
 export const openWeek = (day: Day, memberId?: string): void =>
   router.navigate({ pathname: '/week', params: { day, memberId } });

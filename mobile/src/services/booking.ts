@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { t } from '@/src/i18n';
 import { changesOf } from '@/src/lib/booking/changes';
 import type { Plan } from '@/src/lib/booking/plan';
@@ -6,7 +5,7 @@ import { catchSecondTap } from '@/src/lib/booking/second-tap';
 import type { BookingValues } from '@/src/lib/booking/values';
 import { formatFor } from '@/src/lib/format';
 import { haptics } from '@/src/lib/haptics';
-import { goBack } from '@/src/lib/navigation';
+import { goBack, returnToAgenda } from '@/src/lib/navigation';
 import { toast } from '@/src/lib/toast';
 import { bringBack, type Draft } from '@/src/services/booking-draft';
 import { currentBook, newId, save } from '@/src/services/device';
@@ -15,7 +14,7 @@ import { showInAgenda } from '@/src/store/useAgenda';
 
 function openAgendaAt({ start, memberId }: BookingValues): void {
   showInAgenda(start, memberId);
-  router.dismissTo('/agenda');
+  returnToAgenda();
 }
 
 /** Booking weeks ahead happens at the chair, so the barber stays on today. */

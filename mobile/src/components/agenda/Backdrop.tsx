@@ -1,5 +1,6 @@
 import { HOUR } from '@barbershop/rules/time';
 import { Fragment, type ReactElement } from 'react';
+import { faded } from '@/src/constants/theme';
 import { useBook } from '@/src/hooks/useBook';
 import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
@@ -49,8 +50,7 @@ export function Backdrop({
         <Patch
           key={n}
           {...lineAt(grid, lanes.length, at, 1)}
-          color={theme.colors.outline}
-          opacity={n < hours.length ? 0.3 : 0.12}
+          color={faded(theme.colors.outline, n < hours.length ? 0.3 : 0.12)}
         />
       ))}
     </>

@@ -69,7 +69,6 @@ export const Block = memo(function Block(props: Props): ReactElement {
 const styles = StyleSheet.create({
   block: {
     position: 'absolute',
-    overflow: 'hidden',
     borderRadius: RADIUS.block,
     borderLeftWidth: 3,
   },

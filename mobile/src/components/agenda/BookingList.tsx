@@ -8,7 +8,7 @@ import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { standingOf } from '@/src/lib/agenda/words';
 import { barberName, clientName } from '@/src/lib/lookups';
-import { openAppointment } from '@/src/services/agenda';
+import { openAppointment } from '@/src/lib/navigation';
 import { closeSheet } from '@/src/store/useAgenda';
 
 interface Props {

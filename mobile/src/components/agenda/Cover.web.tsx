@@ -1,13 +1,13 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { addCss } from '@/src/components/host/dom';
-import { LIGHT, RADIUS } from '@/src/constants/theme';
+import { faded, LIGHT, RADIUS } from '@/src/constants/theme';
 import type { CoverProps } from './Cover';
 
 addCss(`
 .cover { position: absolute; border: 0; padding: 0; background: none; cursor: pointer;
-  border-radius: ${RADIUS.block}px; pointer-events: auto; touch-action: manipulation; }
-.cover:active { background: ${LIGHT.colors.outline}; opacity: 0.3; }`);
+  border-radius: ${RADIUS.block}px; pointer-events: auto; }
+.cover:active { background: ${faded(LIGHT.colors.outline, 0.3)}; }`);
 
 const FILL = { left: 0, top: 0, width: '100%', height: '100%' } as const;
 

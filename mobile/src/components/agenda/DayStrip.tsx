@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACE } from '@/src/constants/theme';
 import { t } from '@/src/i18n';
+import { DayLoads } from './DayLoads';
 import { DayTile } from './DayTile';
 
 /** Days to swipe through, around the day that the strip was last centred on. */
@@ -42,27 +43,34 @@ export function DayStrip({
   }, [index, centre, count, width]);
 
   return (
-    <FlatList
-      horizontal
-      ref={list}
-      role="radiogroup"
-      aria-label={t('agenda.days')}
-      data={OFFSETS}
-      keyExtractor={String}
-      renderItem={({ item }) => (
-        <DayTile day={addDays(centre, item)} today={today} width={width} />
-      )}
-      getItemLayout={(_, n) => ({ index: n, length: width, offset: n * width })}
-      initialScrollIndex={BEFORE - 1}
-      initialNumToRender={count + 1}
-      windowSize={3}
-      snapToInterval={width}
-      showsHorizontalScrollIndicator={false}
-      onScroll={({ nativeEvent }) => {
-        scrolled.current = nativeEvent.contentOffset.x;
-      }}
-      style={[styles.strip, { width: count * width }]}
-    />
+    <DayLoads>
+      {' '}
+      <FlatList
+        horizontal
+        ref={list}
+        role="radiogroup"
+        aria-label={t('agenda.days')}
+        data={OFFSETS}
+        keyExtractor={String}
+        renderItem={({ item }) => (
+          <DayTile day={addDays(centre, item)} today={today} width={width} />
+        )}
+        getItemLayout={(_, n) => ({
+          index: n,
+          length: width,
+          offset: n * width,
+        })}
+        initialScrollIndex={BEFORE - 1}
+        initialNumToRender={count + 1}
+        windowSize={3}
+        snapToInterval={width}
+        showsHorizontalScrollIndicator={false}
+        onScroll={({ nativeEvent }) => {
+          scrolled.current = nativeEvent.contentOffset.x;
+        }}
+        style={[styles.strip, { width: count * width }]}
+      />
+    </DayLoads>
   );
 }
 

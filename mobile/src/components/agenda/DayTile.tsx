@@ -6,10 +6,10 @@ import { Tap } from '@/src/components/common/Tap';
 import { Text } from '@/src/components/common/Text';
 import { View } from '@/src/components/host/View';
 import { RADIUS } from '@/src/constants/theme';
-import { useDayLoad } from '@/src/hooks/agenda/useDayLoad';
 import { useTheme } from '@/src/hooks/useTheme';
 import { t } from '@/src/i18n';
 import { pickDay, useAgenda } from '@/src/store/useAgenda';
+import { useDayLoad } from './DayLoads';
 import { LoadBar } from './LoadBar';
 import { WeekdayLabel } from './WeekdayLabel';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { View } from '@/src/components/host/View';
-import { RADIUS } from '@/src/constants/theme';
+import { faded, RADIUS } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 
 interface Props {
@@ -12,31 +12,16 @@ interface Props {
 
 export function LoadBar({ fullness, selected }: Props): ReactElement {
   const { colors } = useTheme();
-  const backgroundColor = selected ? colors.onPrimary : colors.ink;
+  const ink = selected ? colors.onPrimary : colors.ink;
+  if (fullness === null) return <View style={styles.bar} />;
+  const width = `${fullness && Math.max(12, fullness * 100)}%` as const;
   return (
-    <View style={styles.bar}>
-      {fullness !== null && (
-        <>
-          <View style={[styles.track, { backgroundColor }]} />
-          <View
-            style={{
-              backgroundColor,
-              width: `${fullness && Math.max(12, fullness * 100)}%`,
-            }}
-          />
-        </>
-      )}
+    <View style={[styles.bar, { backgroundColor: faded(ink, 0.2) }]}>
+      <View style={[styles.bar, { backgroundColor: ink, width }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    width: 26,
-    height: 3,
-    overflow: 'hidden',
-    borderRadius: RADIUS.pill,
-  },
-  track: { ...StyleSheet.absoluteFillObject, opacity: 0.2 },
+  bar: { width: 26, height: 3, borderRadius: RADIUS.pill },
 });

@@ -1,6 +1,6 @@
 import type { Day } from '@barbershop/rules/records';
 import type { ReactElement } from 'react';
-import { useDayLoad } from '@/src/hooks/agenda/useDayLoad';
+import { useDayLoad } from './DayLoads';
 import { LoadBar } from './LoadBar';
 
 export function MonthMark({

@@ -4,6 +4,7 @@ import { MonthCalendar } from '@/src/components/common/MonthCalendar';
 import { Sheet } from '@/src/components/common/Sheet';
 import { t } from '@/src/i18n';
 import { closeSheet, pickDay } from '@/src/store/useAgenda';
+import { DayLoads } from './DayLoads';
 import { MonthMark } from './MonthMark';
 
 export function MonthSheet({
@@ -15,15 +16,19 @@ export function MonthSheet({
 }): ReactElement {
   return (
     <Sheet title={t('agenda.chooseDate')} onClose={closeSheet}>
-      <MonthCalendar
-        value={day}
-        today={today}
-        renderMark={(date) => <MonthMark day={date} selected={date === day} />}
-        onChange={(date) => {
-          closeSheet();
-          pickDay(date);
-        }}
-      />
+      <DayLoads>
+        <MonthCalendar
+          value={day}
+          today={today}
+          renderMark={(date) => (
+            <MonthMark day={date} selected={date === day} />
+          )}
+          onChange={(date) => {
+            closeSheet();
+            pickDay(date);
+          }}
+        />
+      </DayLoads>
     </Sheet>
   );
 }

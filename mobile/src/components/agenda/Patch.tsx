@@ -6,7 +6,6 @@ import { Captions } from './Captions';
 
 interface Props extends Box {
   color: string;
-  opacity?: number;
   caption?: string;
   rows?: boolean;
 }
@@ -14,13 +13,12 @@ interface Props extends Box {
 /** A rectangle of the board's background. Most stay the same from day to day. */
 export const Patch = memo(function Patch({
   color,
-  opacity,
   caption,
   rows = false,
   ...box
 }: Props): ReactElement {
   return (
-    <View style={[styles.patch, box, { backgroundColor: color, opacity }]}>
+    <View style={[styles.patch, box, { backgroundColor: color }]}>
       {caption && (
         <Captions
           text={caption}

@@ -70,6 +70,7 @@ export function RowFace(props: FaceProps): ReactElement | null {
 const styles = StyleSheet.create({
   face: {
     flex: 1,
+    overflow: 'hidden',
     paddingVertical: SPACE.xs,
     paddingLeft: 5,
     paddingRight: SPACE.xs,

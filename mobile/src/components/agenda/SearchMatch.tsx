@@ -15,7 +15,8 @@ import { t } from '@/src/i18n';
 import { standingOf } from '@/src/lib/agenda/words';
 import { barberName, serviceNames } from '@/src/lib/lookups';
 import { goBack } from '@/src/lib/navigation';
-import { openAppointment, startBooking } from '@/src/services/agenda';
+import { openAppointment } from '@/src/lib/navigation';
+import { startBooking } from '@/src/services/agenda';
 import { showInAgenda } from '@/src/store/useAgenda';
 
 export function SearchMatch({ client, upcoming }: Match): ReactElement {

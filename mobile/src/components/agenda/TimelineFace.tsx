@@ -50,7 +50,7 @@ export function TimelineFace(props: FaceProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  face: { flex: 1, paddingHorizontal: 10, paddingTop: 10 },
+  face: { flex: 1, overflow: 'hidden', paddingHorizontal: 10, paddingTop: 10 },
   centred: { justifyContent: 'center', paddingTop: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   name: { flex: 1 },

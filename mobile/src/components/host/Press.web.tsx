@@ -3,7 +3,7 @@ import { addCss, attributesOf } from './dom';
 import { PRESSED_OPACITY, type PressProps } from './props';
 
 addCss(`
-:where(.press) { cursor: pointer; touch-action: manipulation; -webkit-user-select: none; user-select: none; }
+:where(.press) { cursor: pointer; -webkit-user-select: none; user-select: none; }
 :where(.press:disabled) { cursor: auto; }
 .press:enabled:active { opacity: ${PRESSED_OPACITY}; }`);
 

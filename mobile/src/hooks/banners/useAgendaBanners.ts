@@ -6,6 +6,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useDeferredValue } from 'react';
 import type { Tone } from '@/src/constants/theme';
 import { useRemindersDue } from '@/src/hooks/reminders/useRemindersDue';
 import { useBook } from '@/src/hooks/useBook';
@@ -39,7 +40,8 @@ const opens = (href: Href) => (): void => router.navigate(href);
 /** What needs the barber's attention, most pressing first. */
 export function useAgendaBanners(): AgendaBanner[] {
   const shop = useBook((book) => book.shop);
-  const appointments = useBook((book) => book.appointments);
+  // Each banner reads every booking, so they follow a change in the background.
+  const appointments = useDeferredValue(useBook((book) => book.appointments));
   const clients = useBook((book) => book.clients);
   const members = useBook((book) => book.members);
   const myId = useBook((book) => book.me.id);
@@ -49,7 +51,7 @@ export function useAgendaBanners(): AgendaBanner[] {
   const update = useBrowser((state) => state.update);
   const format = useFormat();
   const now = useNow();
-  const due = useRemindersDue();
+  const due = useRemindersDue(appointments);
 
   const book = { shop, appointments, clients, members };
   const conflicts = conflictsIn(appointments);

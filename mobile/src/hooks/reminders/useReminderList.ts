@@ -32,7 +32,7 @@ async function skip(bookings: Appointment[]): Promise<void> {
 }
 
 export function useReminderList(): ReminderList {
-  const due = useRemindersDue();
+  const due = useRemindersDue(useBook((whole) => whole.appointments));
   const format = useFormat();
   const today = useToday();
   const leadHours = useBook((book) => book.shop.reminderLeadHours);
