@@ -77,8 +77,21 @@ function offsetAt(at: number, zone: string): number {
 
 const wallOf = (at: number, zone: string): number => at + offsetAt(at, zone);
 
+// Writing a date is slow too, and a screen names the same few again and again.
+const knownDates = new Map<number, Day>();
+
+function utcDateOf(at: number): Day {
+  const utcDay = Math.floor(at / DAY);
+  let date = knownDates.get(utcDay);
+  if (!date) {
+    if (knownDates.size > REMEMBERED_DAYS) knownDates.clear();
+    knownDates.set(utcDay, (date = iso(at).slice(0, 10)));
+  }
+  return date;
+}
+
 export const dayOf = (at: number, zone: string): Day =>
-  iso(wallOf(at, zone)).slice(0, 10);
+  utcDateOf(wallOf(at, zone));
 
 /** The shop's wall time, `HH:mm`. */
 export const clockOf = (at: number, zone: string): string =>
@@ -135,7 +148,7 @@ export const daySpan = (day: Day, zone: string): Span => ({
 });
 
 export const addDays = (day: Day, count: number): Day =>
-  iso(Date.parse(day) + count * DAY).slice(0, 10);
+  utcDateOf(Date.parse(day) + count * DAY);
 
 export const daysBetween = (from: Day, to: Day): number =>
   (Date.parse(to) - Date.parse(from)) / DAY;

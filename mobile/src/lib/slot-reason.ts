@@ -4,6 +4,7 @@ import { workingSpans } from '@barbershop/rules/hours';
 import { daySpan, type Span } from '@barbershop/rules/time';
 import { rowsWithin, type Book } from '@barbershop/sync/book';
 import { t } from '@/src/i18n';
+import { bookingsWithin } from '@/src/lib/agenda/bookings';
 import { formatFor } from '@/src/lib/format';
 import { barberName, clientName } from '@/src/lib/lookups';
 
@@ -17,7 +18,7 @@ interface WantedSlot extends Span {
 }
 
 function otherBooking(book: Book, slot: WantedSlot): string | undefined {
-  const other = rowsWithin(book.appointments, slot).find(
+  const other = bookingsWithin(book.appointments, slot).find(
     (row) =>
       row.memberId === slot.memberId && row.id !== slot.id && holdsSlot(row),
   );

@@ -1,6 +1,6 @@
 import type { Day } from '@barbershop/rules/records';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useDeferredValue, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/common/Button';
 import { Row } from '@/src/components/common/Row';
@@ -33,13 +33,10 @@ export function Dock({ plan, today, known }: Props): ReactElement {
     if (lost) setMove(null);
   }, [lost]);
 
-  // Under a moving finger the ghost is drawn first, and the words a frame later.
-  const lagging = useDeferredValue(move);
-
   if (move) {
     return (
       <View style={styles.dock}>
-        <MoveBar move={move.held && lagging?.held ? lagging : move} />
+        <MoveBar move={move} />
       </View>
     );
   }

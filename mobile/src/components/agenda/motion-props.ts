@@ -3,8 +3,6 @@ import type { ViewProps } from '@/src/components/host/props';
 import type { Point } from '@/src/lib/agenda/grid';
 import type { Scroller } from '@/src/lib/agenda/scroller';
 
-export const GLIDE_MS = 60;
-
 /** Follows the `SideScroll` that has the same link. */
 export interface RulerProps<Link> {
   link: Link;
@@ -15,5 +13,5 @@ export interface SideScrollProps<Link> extends RulerProps<Link> {
   scroller: Scroller;
 }
 
-/** Slides to its place whenever that changes. */
+/** Moves to its place without laying out or painting the board again. */
 export type GliderProps = ViewProps & Point;

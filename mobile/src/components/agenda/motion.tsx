@@ -1,12 +1,9 @@
 /** What moves on the board between renders. On a phone the native driver runs it. */
 import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, type ScrollView } from 'react-native';
-import {
-  GLIDE_MS,
-  type GliderProps,
-  type RulerProps,
-  type SideScrollProps,
-} from './motion-props';
+import type { GliderProps, RulerProps, SideScrollProps } from './motion-props';
+
+const GLIDE_MS = 60;
 
 type Link = Animated.Value;
 

@@ -2,12 +2,7 @@
 import { type ReactElement, type RefObject, useRef } from 'react';
 import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { View } from '@/src/components/host/View';
-import {
-  GLIDE_MS,
-  type GliderProps,
-  type RulerProps,
-  type SideScrollProps,
-} from './motion-props';
+import type { GliderProps, RulerProps, SideScrollProps } from './motion-props';
 
 type Link = RefObject<HTMLDivElement | null>;
 
@@ -52,9 +47,6 @@ export function Glider({ x, y, style, ...rest }: GliderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  gliding: {
-    ...OWN_LAYER,
-    transitionProperty: 'transform',
-    transitionDuration: `${GLIDE_MS}ms`,
-  } as ViewStyle,
+  // No transition: starting one costs the browser a frame at every step.
+  gliding: { ...OWN_LAYER, contain: 'size layout' } as ViewStyle,
 });

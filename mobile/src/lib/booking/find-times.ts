@@ -11,6 +11,7 @@ import {
   type Span,
 } from '@barbershop/rules/time';
 import { rowsWithin, type Book } from '@barbershop/sync/book';
+import { bookingsWithin } from '@/src/lib/agenda/bookings';
 import { popularServices } from './suggestions';
 
 export const DAY_PARTS = ['any', 'morning', 'afternoon', 'evening'] as const;
@@ -53,7 +54,7 @@ function timesOn(book: Book, day: Day, search: TimeSearch): FreeTime[] {
   const nearby = {
     shop: book.shop,
     absences: rowsWithin(book.absences, around),
-    appointments: rowsWithin(book.appointments, around),
+    appointments: bookingsWithin(book.appointments, around),
   };
   const byStart = new Map<number, FreeTime>();
   for (const barber of search.barbers) {
