@@ -12,6 +12,8 @@ config.transformer.getTransformOptions = async () => ({
 const UNUSED = [
   // Messages in some fifty languages.
   [/\/zod\//, /^\.\.\/locales\/index\.js$/],
+  // 17 MB of icon fonts on Android, for the router's native tabs.
+  [/\/expo-router\//, /^expo-symbols$/],
 ];
 const UNUSED_ON_WEB = [
   [/./, /^react-native-reanimated$/],

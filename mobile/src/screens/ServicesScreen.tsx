@@ -1,5 +1,5 @@
 import type { Service } from '@barbershop/rules/records';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { type ReactElement, useState } from 'react';

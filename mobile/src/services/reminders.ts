@@ -49,8 +49,13 @@ async function register({ me }: Book): Promise<void> {
   }
 }
 
-/** The frame that shows a change comes first. */
 const SETTLE_MS = 100;
+
+/** A browser draws the change first. A phone may be put away before a timer fires. */
+function announceChange(): void {
+  if (notifier.capacity) announce();
+  else setTimeout(() => announce(), SETTLE_MS);
+}
 
 const READ = ['appointments', 'notifications', 'clients', 'shop'] as const;
 
@@ -60,7 +65,7 @@ function follow(state: DeviceState, before: DeviceState): void {
   if (phase === 'open' && book) {
     if (online && (entered || !before.online)) void register(book);
     if (entered || READ.some((part) => book[part] !== before.book?.[part]))
-      setTimeout(() => announce(), SETTLE_MS);
+      announceChange();
   } else if (entered && ['signedOut', 'noShop', 'ended'].includes(phase)) {
     registered = null;
     announcer.clear().catch(ignore);

@@ -14,8 +14,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { t } from '@/src/i18n';
 import { standingOf } from '@/src/lib/agenda/words';
 import { barberName, serviceNames } from '@/src/lib/lookups';
-import { goBack } from '@/src/lib/navigation';
-import { openAppointment } from '@/src/lib/navigation';
+import { goBack, openAppointment } from '@/src/lib/navigation';
 import { startBooking } from '@/src/services/agenda';
 import { showInAgenda } from '@/src/store/useAgenda';
 

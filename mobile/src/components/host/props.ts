@@ -3,10 +3,15 @@
  * that needs a ref, its layout or a gesture comes from `react-native` itself.
  */
 import type { ReactNode } from 'react';
-import type * as Native from 'react-native';
+import type {
+  StyleProp,
+  TextProps,
+  ViewProps as NativeViewProps,
+  ViewStyle,
+} from 'react-native';
 
 export interface HostProps extends Pick<
-  Native.ViewProps,
+  NativeViewProps,
   | 'role'
   | 'accessible'
   | 'accessibilityHint'
@@ -22,14 +27,14 @@ export interface HostProps extends Pick<
 }
 
 export interface ViewProps extends HostProps {
-  style?: Native.StyleProp<Native.ViewStyle>;
+  style?: StyleProp<ViewStyle>;
 }
 
 export interface PlainTextProps
   extends
     HostProps,
     Pick<
-      Native.TextProps,
+      TextProps,
       | 'allowFontScaling'
       | 'maxFontSizeMultiplier'
       | 'numberOfLines'

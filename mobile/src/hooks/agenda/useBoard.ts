@@ -1,6 +1,6 @@
 import type { Day } from '@barbershop/rules/records';
 import type { Span } from '@barbershop/rules/time';
-import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import type { Surface } from '@/src/lib/agenda/dragger';
 import {
@@ -81,7 +81,10 @@ export function useBoard(surface: Surface, today: Day): Board {
     });
   }, [scroller, grid, view]);
 
-  const open = useEffectEvent(({ sight, stays }: Opening) => {
+  const opened = useRef<Opening>(null);
+  useLayoutEffect(() => {
+    if (opened.current === opening) return;
+    opened.current = opening;
     const lane = plan.lanes.findIndex(
       ({ member }) => member.id === aim.memberId,
     );
@@ -90,15 +93,14 @@ export function useBoard(surface: Surface, today: Day): Board {
     if (grid.rows && lane >= 0) {
       scroller.to({ y: Math.min(top, Math.max(below, scroller.at.y)) });
     }
-    if (stays) return;
-    const offset = offsetOf(grid, sight.start);
+    if (opening.stays) return;
+    const offset = offsetOf(grid, opening.sight.start);
     const go = (): void =>
       scroller.to(grid.rows ? { x: offset } : { y: offset });
     go();
     // A phone sizes the new content after this effect, and stops a scroll at the old end.
     if (Platform.OS !== 'web') requestAnimationFrame(go);
   });
-  useLayoutEffect(() => open(opening), [opening]);
 
   return { scroller, sight: opening.sight };
 }
