@@ -14,10 +14,10 @@
       body,
       #root {
         height: 100%;
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
         touch-action: manipulation;
         background: #f7f9fb;
       }

@@ -1,5 +1,5 @@
 import { isFinal } from '@barbershop/rules/status';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import {
   behindGate,
   type FormProps,
@@ -19,6 +19,8 @@ import { t } from '@/src/i18n';
 function BookForm({ route }: FormProps): ReactElement {
   const form = useBookingForm(route);
   const edited = form.book.appointments.get(route.params.edit ?? '');
+  // Below a list of clients the rest is out of sight, and can follow a frame later.
+  const settled = useDeferredValue(true, form.values.clientId !== null);
   return (
     <FormScreen form={form}>
       {edited && isFinal(edited.status) ? (
@@ -28,12 +30,16 @@ function BookForm({ route }: FormProps): ReactElement {
           <ClientSection form={form} />
           <ServicesSection form={form} />
           <SlotTaken form={form} />
-          <WhenSection form={form} />
+          {settled && <WhenSection form={form} />}
         </>
       )}
-      {!edited && <RepeatSection form={form} />}
-      <SeriesDates form={form} />
-      <NotesField form={form} />
+      {settled && (
+        <>
+          {!edited && <RepeatSection form={form} />}
+          <SeriesDates form={form} />
+          <NotesField form={form} />
+        </>
+      )}
     </FormScreen>
   );
 }

@@ -52,7 +52,7 @@ export function ClientHistory({
           </Section>
         </View>
       }
-      ListFooterComponent={coverage === 'loading' ? Loading : undefined}
+      ListFooterComponent={coverage === 'loading' ? <Loading /> : null}
       renderItem={({ item }) => <HistoryRow book={book} entry={item} />}
     />
   );
