@@ -44,7 +44,6 @@ export function DayStrip({
 
   return (
     <DayLoads>
-      {' '}
       <FlatList
         horizontal
         ref={list}
