@@ -4,6 +4,7 @@ import type { DeviceState } from '@barbershop/sync/device';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { t } from '@/src/i18n';
+import { afterPaint } from '@/src/lib/after-paint';
 import { appointmentHref } from '@/src/lib/appointment-href';
 import { toast, useToast } from '@/src/lib/toast';
 import { device, listenWhileHidden } from '@/src/services/device';
@@ -49,14 +50,6 @@ async function register({ me }: Book): Promise<void> {
   }
 }
 
-const SETTLE_MS = 100;
-
-/** A browser draws the change first. A phone may be put away before a timer fires. */
-function announceChange(): void {
-  if (notifier.capacity) announce();
-  else setTimeout(() => announce(), SETTLE_MS);
-}
-
 const READ = ['appointments', 'notifications', 'clients', 'shop'] as const;
 
 function follow(state: DeviceState, before: DeviceState): void {
@@ -65,7 +58,7 @@ function follow(state: DeviceState, before: DeviceState): void {
   if (phase === 'open' && book) {
     if (online && (entered || !before.online)) void register(book);
     if (entered || READ.some((part) => book[part] !== before.book?.[part]))
-      announceChange();
+      void afterPaint().then(() => announce());
   } else if (entered && ['signedOut', 'noShop', 'ended'].includes(phase)) {
     registered = null;
     announcer.clear().catch(ignore);
