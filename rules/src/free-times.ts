@@ -1,6 +1,6 @@
 /** Answers "When can you fit me in?". */
 import { freeSpans, type Diary } from './availability';
-import { clockOf, dayOf, instantOf, DAY, MINUTE, type Span } from './time';
+import { canBePicked, DAY, MINUTE, type Span } from './time';
 
 /** Every zone's offset is a multiple of this, so the grid is the wall clock's too. */
 export const GRID = 15 * MINUTE;
@@ -22,39 +22,43 @@ export interface Wish {
   exceptId?: string;
 }
 
-/** The second pass of a repeated hour cannot be named by its wall time. */
-export const canBePicked = (at: number, zone: string): boolean =>
-  instantOf(dayOf(at, zone), clockOf(at, zone), zone) === at;
-
-/** Free starts in time order: each quarter hour, and both ends of each gap. */
-export function freeTimes(diary: Diary, wish: Wish): FreeTime[] {
+/** `freeTimes` for any part of the wish's range, from one reading of the diary. */
+export function freeTimesByPart(
+  diary: Diary,
+  wish: Wish,
+): (part: Span) => FreeTime[] {
   const { range, minutes, usableMinutes = 30 } = wish;
   const length = minutes * MINUTE;
   const sellable = (gap: number): boolean =>
     gap === 0 || gap >= usableMinutes * MINUTE;
   const around = { start: range.start - DAY, end: range.end + DAY + length };
+  const gaps = freeSpans(diary, around, wish.exceptId);
 
-  return freeSpans(diary, around, wish.exceptId).flatMap((gap) => {
-    const last = gap.end - length;
-    const starts = new Set([gap.start, last]);
-    let at = Math.ceil(Math.max(gap.start, range.start) / GRID) * GRID;
-    for (; at < Math.min(last, range.end); at += GRID) starts.add(at);
-    return [...starts]
-      .filter(
-        (start) =>
-          start >= Math.max(gap.start, range.start) &&
-          start <= last &&
-          start < range.end &&
-          canBePicked(start, diary.shop.timeZone),
-      )
-      .sort((a, b) => a - b)
-      .map((start) => ({
-        memberId: diary.member.id,
-        start,
-        tidy: sellable(start - gap.start) && sellable(last - start),
-      }));
-  });
+  return (part) =>
+    gaps.flatMap((gap) => {
+      const [first, last] = [Math.max(gap.start, part.start), gap.end - length];
+      if (first > last || first >= part.end) return [];
+      const starts = new Set([gap.start]);
+      let at = Math.ceil(first / GRID) * GRID;
+      for (; at < Math.min(last, part.end); at += GRID) starts.add(at);
+      return [...starts.add(last)]
+        .filter(
+          (start) =>
+            start >= first &&
+            start < part.end &&
+            canBePicked(start, diary.shop.timeZone),
+        )
+        .map((start) => ({
+          memberId: diary.member.id,
+          start,
+          tidy: sellable(start - gap.start) && sellable(last - start),
+        }));
+    });
 }
+
+/** Free starts in time order: each quarter hour, and both ends of each gap. */
+export const freeTimes = (diary: Diary, wish: Wish): FreeTime[] =>
+  freeTimesByPart(diary, wish)(wish.range);
 
 /** The `count` free times closest to `wanted`, closest first. */
 export const nearestTimes = (

@@ -111,22 +111,28 @@ export function clockFrom(minutes: number): string {
   return `${twoDigits(Math.floor(past / 60))}:${twoDigits(past % 60)}`;
 }
 
-/**
- * When the shop's clock shows this time: the first of a repeated time, and
- * null for one that a clock change skips.
- */
-export function instantOf(
-  day: Day,
-  clock: string,
-  zone: string,
-): number | null {
-  const wall = Date.parse(day) + minutesOf(clock) * MINUTE;
+function firstShowing(wall: number, zone: string): number | null {
   for (const near of [wall - DAY, wall + DAY]) {
     const at = wall - offsetAt(near, zone);
     if (wallOf(at, zone) === wall) return at;
   }
   return null;
 }
+
+/**
+ * When the shop's clock shows this time: the first of a repeated time, and
+ * null for one that a clock change skips.
+ */
+export const instantOf = (
+  day: Day,
+  clock: string,
+  zone: string,
+): number | null =>
+  firstShowing(Date.parse(day) + minutesOf(clock) * MINUTE, zone);
+
+/** A wall time names only whole minutes, and not the second pass of a repeated hour. */
+export const canBePicked = (at: number, zone: string): boolean =>
+  at % MINUTE === 0 && firstShowing(wallOf(at, zone), zone) === at;
 
 /** Like `instantOf`, but a skipped time gives the moment of the clock change. */
 export function instantFrom(day: Day, clock: string, zone: string): number {

@@ -1,5 +1,5 @@
 /** Find a time: free starts by day, across barbers. */
-import { freeTimes, type FreeTime } from '@barbershop/rules/free-times';
+import { freeTimesByPart, type FreeTime } from '@barbershop/rules/free-times';
 import { LIMITS } from '@barbershop/rules/limits';
 import type { Day, Member } from '@barbershop/rules/records';
 import {
@@ -7,6 +7,7 @@ import {
   MINUTE,
   addDays,
   daySpan,
+  dayStart,
   instantFrom,
   type Span,
 } from '@barbershop/rules/time';
@@ -44,30 +45,43 @@ function partOf(day: Day, part: DayPart, zone: string): Span {
   }[part];
 }
 
-function timesOn(book: Book, day: Day, search: TimeSearch): FreeTime[] {
-  const { start, end } = partOf(day, search.part, book.shop.timeZone);
-  const range = { start: Math.max(start, search.notBefore), end };
-  if (range.start >= end) return [];
+/** The days with room among the seven from `first`. The book is read once for them all. */
+function* freeWeek(
+  book: Book,
+  first: Day,
+  search: TimeSearch,
+): Generator<FreeDay> {
+  const zone = book.shop.timeZone;
+  const range = {
+    start: dayStart(first, zone),
+    end: dayStart(addDays(first, 7), zone),
+  };
   // A gap is worth keeping if the shop's most booked service fits in it.
   const usableMinutes = popularServices(book)[0]?.durationMin;
-  const around = { start: start - DAY, end: end + DAY };
+  const around = { start: range.start - DAY, end: range.end + DAY };
   const nearby = {
     shop: book.shop,
     absences: rowsWithin(book.absences, around),
     appointments: bookingsWithin(book.appointments, around),
   };
-  const byStart = new Map<number, FreeTime>();
-  for (const barber of search.barbers) {
-    const diary = { ...nearby, member: barber };
-    for (const time of freeTimes(diary, { ...search, range, usableMinutes })) {
+  const barbers = search.barbers.map((member) =>
+    freeTimesByPart({ ...nearby, member }, { ...search, range, usableMinutes }),
+  );
+  for (let n = 0; n < 7; n++) {
+    const day = addDays(first, n);
+    const { start, end } = partOf(day, search.part, zone);
+    const part = { start: Math.max(start, search.notBefore), end };
+    const byStart = new Map<number, FreeTime>();
+    for (const time of barbers.flatMap((timesIn) => timesIn(part))) {
       const rival = byStart.get(time.start);
       if (!rival || (time.tidy && !rival.tidy)) byStart.set(time.start, time);
     }
+    const times = [...byStart.values()].sort((a, b) => a.start - b.start);
+    if (times.length) yield { day, times };
   }
-  return [...byStart.values()].sort((a, b) => a.start - b.start);
 }
 
-/** The first `count` days with room. Days beyond them cost nothing. */
+/** The first `count` days with room. Weeks beyond them cost nothing. */
 export function freeDays(
   book: Book,
   from: Day,
@@ -75,10 +89,10 @@ export function freeDays(
   count: number,
 ): FreeDay[] {
   const days: FreeDay[] = [];
-  for (let n = 0; n < LIMITS.searchWeeks * 7 && days.length < count; n++) {
-    const day = addDays(from, n);
-    const times = timesOn(book, day, search);
-    if (times.length) days.push({ day, times });
+  for (let week = 0; week < LIMITS.searchWeeks; week++) {
+    for (const day of freeWeek(book, addDays(from, 7 * week), search)) {
+      if (days.push(day) === count) return days;
+    }
   }
   return days;
 }
