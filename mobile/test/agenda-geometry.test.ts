@@ -18,9 +18,10 @@ import {
 import fc from 'fast-check';
 import { bookingsWithin } from '@/src/lib/agenda/bookings';
 import {
+  DOCK_ROOM,
+  bandOf,
   boxOf,
   rowsGrid,
-  stretchFrom,
   timeAt,
   offsetOf,
   timelineGrid,
@@ -33,6 +34,7 @@ import {
   planDay,
   type DaySource,
 } from '@/src/lib/agenda/plan';
+import { shows, sightAt, towardLane, towardTime } from '@/src/lib/agenda/sight';
 import { slotsIn } from '@/src/lib/agenda/slots';
 import { edgeSpeed, snapStart } from '@/src/lib/agenda/snap';
 import { stack } from '@/src/lib/agenda/stack';
@@ -42,6 +44,7 @@ import { hoursIn } from '@/src/lib/agenda/window';
 const ZONE = 'America/New_York';
 const TUESDAY = '2027-02-09';
 const PHONE = { width: 390, height: 669 };
+const CORNER = { x: 0, y: 0 };
 const SEEDED = { seed: 7, numRuns: 60 };
 
 const at = (clock: string, day = TUESDAY) => instantFrom(day, clock, ZONE);
@@ -330,11 +333,53 @@ describe('the grid', () => {
 
   test('opens with the client who is in the chair, and stops at the ends', () => {
     expect(leadInto(plan, at('11:20'))).toBe(at('10:40'));
-    expect(stretchFrom(grid, PHONE, at('03:00')).start).toBe(plan.window.start);
-    expect(stretchFrom(grid, PHONE, at('23:00')).end).toBeCloseTo(
-      plan.window.end,
-      1,
-    );
+    const from = (clock) =>
+      sightAt(grid, PHONE, towardTime(grid, CORNER, at(clock)));
+    expect(from('03:00').start).toBe(plan.window.start);
+    expect(from('23:00').end).toBeCloseTo(plan.window.end, 1);
+  });
+
+  describe('with more rows than fit', () => {
+    const tall = rowsGrid(plan.window, 15, PHONE, 1);
+    const lanes = fc.integer({ min: 0, max: 14 });
+    const corners = fc.record({ x: fc.nat(2500), y: fc.nat(2000) });
+
+    test('has in sight every block that the screen touches, and none far from it', () => {
+      fc.assert(
+        fc.property(corners, lanes, fc.nat(40), (wanted, lane, quarter) => {
+          const start = plan.window.start + quarter * 15 * MINUTE;
+          const block = { start, end: start + HOUR };
+          const sight = sightAt(tall, PHONE, wanted);
+          const { left, top, width, height } = boxOf(tall, lane, block);
+          const { x, y } = sight.corner;
+          const away = Math.max(
+            x - left - width,
+            left - x - PHONE.width,
+            y - top - height,
+            top - y - PHONE.height,
+          );
+          fc.pre(away < 0 || away > tall.gutter);
+          expect(shows(sight, lane, block)).toBe(away < 0);
+        }),
+        { ...SEEDED, numRuns: 400 },
+      );
+    });
+
+    test('brings any row between the ruler and the Book button', () => {
+      fc.assert(
+        fc.property(corners, lanes, (from, lane) => {
+          const wanted = towardLane(tall, PHONE, from, lane);
+          const { y } = sightAt(tall, PHONE, wanted).corner;
+          const { top, height } = bandOf(tall, lane);
+          expect(top).toBeGreaterThanOrEqual(y);
+          expect(top + height).toBeLessThanOrEqual(
+            y + PHONE.height - DOCK_ROOM,
+          );
+        }),
+        SEEDED,
+      );
+      expect(towardLane(tall, PHONE, CORNER, 2)).toEqual(CORNER);
+    });
   });
 });
 

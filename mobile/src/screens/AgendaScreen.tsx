@@ -23,11 +23,12 @@ export function AgendaScreen(): ReactElement {
           count={known ? countOf(plan) : null}
         />
         <DayStrip day={plan.day} today={today} />
-        <View style={styles.agenda}>
-          <Board plan={plan} today={today} coverage={coverage} />
-          <Dock plan={plan} today={today} known={known} />
-        </View>
-        <AgendaBanners />
+        <AgendaBanners>
+          <View style={styles.agenda}>
+            <Board plan={plan} today={today} coverage={coverage} />
+            <Dock plan={plan} today={today} known={known} />
+          </View>
+        </AgendaBanners>
       </View>
       <AgendaSheets plan={plan} today={today} />
     </Screen>

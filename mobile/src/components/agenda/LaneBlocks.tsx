@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { FactsOf } from '@/src/hooks/agenda/useBlockFacts';
+import { useUnsynced, type FactsOf } from '@/src/hooks/agenda/useBlockFacts';
 import { useBook } from '@/src/hooks/useBook';
 import { boxOf, type Grid } from '@/src/lib/agenda/grid';
 import type { Placed } from '@/src/lib/agenda/plan';
@@ -22,12 +22,14 @@ export function LaneBlocks({
   factsOf,
 }: Props): ReactElement[] {
   const services = useBook((book) => book.services);
+  const unsynced = useUnsynced(blocks);
   const liftedId = useMove((state) => state.move?.id);
   return blocks.map(({ booking, ...span }, n) => (
     <Block
       key={n}
       {...boxOf(grid, index, span)}
       {...factsOf(booking)}
+      unsynced={unsynced.includes(booking.id)}
       services={serviceNames({ services }, booking.serviceIds)}
       inRow={grid.rows}
       zoom={grid.zoom}

@@ -1,7 +1,6 @@
-import { canBePicked } from '@barbershop/rules/free-times';
-import type { Span } from '@barbershop/rules/time';
+import { canBePicked, type Span } from '@barbershop/rules/time';
 import type { ReactElement } from 'react';
-import type { FactsOf } from '@/src/hooks/agenda/useBlockFacts';
+import { useUnsynced, type FactsOf } from '@/src/hooks/agenda/useBlockFacts';
 import { useBook, useIsOwner } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
 import { boxOf, type Grid } from '@/src/lib/agenda/grid';
@@ -12,20 +11,15 @@ import { Slot } from './Slot';
 
 interface Props {
   lane: Lane;
-  index: number;
   grid: Grid;
   factsOf: FactsOf;
 }
 
-/** A lane's bookings and free slots as buttons, in time order for a screen reader. */
-export function LaneButtons({
-  lane,
-  index,
-  grid,
-  factsOf,
-}: Props): ReactElement[] {
+/** A lane's bookings and free slots as buttons in its band, in time order for a screen reader. */
+export function LaneButtons({ lane, grid, factsOf }: Props): ReactElement[] {
   const zone = useBook((book) => book.shop.timeZone);
   const isOwner = useIsOwner();
+  const unsynced = useUnsynced(lane.blocks);
   const format = useFormat();
   const { id: memberId, displayName: barber } = lane.member;
 
@@ -38,7 +32,7 @@ export function LaneButtons({
         button: (
           <Slot
             key={slot.start - grid.window.start}
-            {...boxOf(grid, index, slot)}
+            {...boxOf(grid, 0, slot)}
             {...{ memberId, barber, overtime, format }}
             start={slot.start}
           />
@@ -53,8 +47,9 @@ export function LaneButtons({
     button: (
       <BlockButton
         key={booking.id}
-        {...boxOf(grid, index, span)}
+        {...boxOf(grid, 0, span)}
         {...factsOf(booking)}
+        unsynced={unsynced.includes(booking.id)}
         barber={barber}
       />
     ),

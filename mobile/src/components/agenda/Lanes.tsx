@@ -1,21 +1,21 @@
-import { overlaps } from '@barbershop/rules/time';
 import { Fragment, type ReactElement, useDeferredValue } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { View } from '@/src/components/host/View';
 import { useBlockFacts } from '@/src/hooks/agenda/useBlockFacts';
 import { boxOf } from '@/src/lib/agenda/grid';
+import { shows } from '@/src/lib/agenda/sight';
 import { AwayBlock } from './AwayBlock';
 import { Backdrop } from './Backdrop';
+import { Band } from './Band';
 import type { Page } from './board';
 import { LaneBlocks } from './LaneBlocks';
 import { MoveLayer } from './MoveLayer';
 import { NowLine } from './NowLine';
-import { Remainder } from './Remainder';
 
 /**
- * The scrolling content of either board, from the back to the front. What is
- * brought into view is drawn at once; the old remainder hides until the new
- * one has been rendered in the background.
+ * The scrolling content of either board, from the back to the front. What a day
+ * opens on is drawn at once; the last day's bands hide until this day's have
+ * been rendered in the background.
  */
 export function Lanes({ plan, grid, sight }: Page): ReactElement {
   const { lanes } = plan;
@@ -23,7 +23,7 @@ export function Lanes({ plan, grid, sight }: Page): ReactElement {
   const page = { plan, grid, sight, factsOf };
   const earlier = useDeferredValue<typeof page | null>(page, null);
   const stale = !!earlier && earlier.sight !== sight;
-  const rest = stale ? earlier : page;
+  const { plan: behind, ...rest } = stale ? earlier : page;
   return (
     <>
       <Backdrop lanes={lanes} grid={grid} />
@@ -40,7 +40,7 @@ export function Lanes({ plan, grid, sight }: Page): ReactElement {
             />
           ))}
           <LaneBlocks
-            blocks={blocks.filter((block) => overlaps(block, sight))}
+            blocks={blocks.filter((block) => shows(sight, index, block))}
             index={index}
             grid={grid}
             factsOf={factsOf}
@@ -48,7 +48,15 @@ export function Lanes({ plan, grid, sight }: Page): ReactElement {
         </Fragment>
       ))}
       <View style={[styles.rest, stale && styles.hidden]}>
-        <Remainder {...rest} bare={!earlier} />
+        {behind.lanes.map((lane, index) => (
+          <Band
+            key={lane.member.id}
+            {...rest}
+            lane={lane}
+            index={index}
+            bare={!earlier}
+          />
+        ))}
       </View>
       <MoveLayer grid={grid} lanes={lanes} />
     </>

@@ -1,7 +1,7 @@
 import type { Day } from '@barbershop/rules/records';
-import type { Span } from '@barbershop/rules/time';
 import type { Grid, Size } from '@/src/lib/agenda/grid';
 import type { DayPlan } from '@/src/lib/agenda/plan';
+import type { Sight } from '@/src/lib/agenda/sight';
 
 export interface BoardProps {
   plan: DayPlan;
@@ -13,6 +13,6 @@ export interface BoardProps {
 export interface Page {
   plan: DayPlan;
   grid: Grid;
-  /** The stretch that was last brought into view. */
-  sight: Span;
+  /** What the day opened on. */
+  sight: Sight;
 }

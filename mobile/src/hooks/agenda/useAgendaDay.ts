@@ -1,4 +1,6 @@
 import type { Day } from '@barbershop/rules/records';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useBook } from '@/src/hooks/useBook';
 import { useToday } from '@/src/hooks/useNow';
 import { useCoverage, type Coverage } from '@/src/hooks/useServerRead';
@@ -13,6 +15,15 @@ interface AgendaDay {
   coverage: Coverage;
 }
 
+/** `planDay` that keeps whatever a change leaves equal, so that only that barber's lane renders. */
+function steadyPlanner(): typeof planDay {
+  let last: DayPlan | undefined;
+  return (source, day) => {
+    const next = planDay(source, day);
+    return (last = last?.day === day ? replaceEqualDeep(last, next) : next);
+  };
+}
+
 export function useAgendaDay(): AgendaDay {
   const today = useToday();
   const day = useAgenda((state) => state.day) ?? today;
@@ -21,5 +32,6 @@ export function useAgendaDay(): AgendaDay {
   const reach = reachOf(day, zone);
   const source = useDaySource(reach, focusId);
   const coverage = useCoverage(reach);
-  return { today, plan: planDay(source, day), coverage };
+  const [planOf] = useState(steadyPlanner);
+  return { today, plan: planOf(source, day), coverage };
 }

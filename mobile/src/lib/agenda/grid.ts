@@ -131,6 +131,14 @@ export function boxOf(
     : { left: side, top: from, width: breadth, height: length };
 }
 
+/** A lane with its gutter. Inside its band, any lane is laid out as the first. */
+export const bandOf = (grid: Grid, lane: number): Box => ({
+  ...grid.content,
+  ...(grid.rows && { height: laneOffset(grid, 1) }),
+  left: 0,
+  top: laneOffset(grid, lane),
+});
+
 /** A line across every lane. On a timeline it reaches out to the hours. */
 export function lineAt(
   grid: Grid,
@@ -159,16 +167,3 @@ export const contains = (box: Box, { x, y }: Point): boolean =>
   x < box.left + box.width &&
   y >= box.top &&
   y < box.top + box.height;
-
-/** The stretch that fills `view` when it is scrolled by `wanted`, or as far as it goes. */
-export function stretchAt(grid: Grid, view: Size, wanted: number): Span {
-  const [seen, whole] = grid.rows
-    ? [view.width, grid.content.width]
-    : [view.height, grid.content.height];
-  const offset = clamp(wanted, 0, Math.max(0, whole - seen));
-  return { start: timeAt(grid, offset), end: timeAt(grid, offset + seen) };
-}
-
-/** The stretch that fills `view` from just before `from`. */
-export const stretchFrom = (grid: Grid, view: Size, from: number): Span =>
-  stretchAt(grid, view, offsetOf(grid, from) - MARGIN);
