@@ -50,6 +50,19 @@ describe('a new booking', () => {
     await other.see('Álvaro Núñez');
   });
 
+  test('ends on the Agenda when it began on another tab, every time', async () => {
+    const { openPhone, olga } = await testCuts();
+    const phone = await openPhone({ as: olga });
+    for (const name of ['Ben Carter', 'Chris Okafor']) {
+      await phone.tap('Clients');
+      await phone.tap(new RegExp(name));
+      await phone.tap('Book');
+      await phone.tap('Save');
+      await phone.control(new RegExp(`${name}.*–`)).waitFor();
+      await expect.poll(() => phone.page.url()).toMatch(/\/agenda$/);
+    }
+  });
+
   test('adds a new client from what was typed, in under six taps', async () => {
     const { openPhone, olga, marco } = await testCuts();
     const phone = await openPhone({ as: marco });

@@ -2,6 +2,7 @@ import {
   CommonActions,
   StackActions,
   type NavigationAction,
+  type NavigationState,
 } from '@react-navigation/native';
 import { router } from 'expo-router';
 
@@ -13,6 +14,7 @@ export function goBack(): void {
 
 interface Navigator {
   dispatch(action: NavigationAction): void;
+  getRootState(): NavigationState | undefined;
 }
 
 let navigator: Navigator | undefined;
@@ -28,5 +30,21 @@ export function attachNavigator(container: Navigator): void {
 export const openAppointment = (id: string): void =>
   navigator?.dispatch(CommonActions.navigate('appointment/[id]', { id }));
 
+/** The tab that is showing, or that lies beneath the screens above it. */
+function chosenTab(
+  state: NavigationState['routes'][number]['state'],
+): string | undefined {
+  if (!state) return undefined;
+  const top = state.routes[state.index ?? 0];
+  if (state.type === 'tab') return top?.name;
+  const tabs = state.routes.find(({ name }) => name === '(tabs)');
+  return chosenTab((tabs ?? top)?.state);
+}
+
+/** Naming the tab renders every navigator twice, so it is named only if it changes. */
 export const returnToAgenda = (): void =>
-  navigator?.dispatch(StackActions.popTo('(tabs)', { screen: 'agenda' }));
+  navigator?.dispatch(
+    chosenTab(navigator.getRootState()) === 'agenda'
+      ? StackActions.popTo('(tabs)', undefined, { merge: true })
+      : StackActions.popTo('(tabs)', { screen: 'agenda' }),
+  );
