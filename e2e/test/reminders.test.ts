@@ -143,6 +143,25 @@ test('the owner’s list has every barber’s, works offline, and loses those se
   await phone.see('No reminders due');
 });
 
+test('a long list shows the soonest first, and “Skip all” counts the rest too', async () => {
+  const { openPhone, olga, marco, dee, clients, book } = await testCuts();
+  for (const hour of [10, 11, 12, 13, 14, 15]) {
+    const at = `2027-02-09 ${hour}:00`;
+    await book({ barber: marco, client: clients.ben, at });
+    await book({ barber: dee, client: clients.chris, at });
+  }
+  await book({ barber: olga, client: clients.alvaro, at: '2027-02-09 16:00' });
+  const phone = await openPhone({ as: olga });
+  await phone.tap(/^Reminders due, 13/);
+  await phone.tap('Skip all');
+  await phone.see('Skip all 13 reminders?');
+  await phone.tap('Cancel');
+  expect(await phone.control('Remind Álvaro Núñez').count()).toBe(0);
+  await phone.tap('Show more (1)');
+  await phone.control('Remind Álvaro Núñez').waitFor();
+  await phone.seeNo('Show more');
+});
+
 test('permission is offered once there is a booking, and “Not now” is remembered', async () => {
   const { openPhone, marco, clients, book } = await testCuts();
   const phone = await openPhone({

@@ -11,8 +11,15 @@ import { useReminderList } from '@/src/hooks/reminders/useReminderList';
 import { t } from '@/src/i18n';
 
 export function RemindersScreen(): ReactElement {
-  const { days, leadHours, offerNotifications, decline, skipAll } =
-    useReminderList();
+  const {
+    days,
+    later,
+    showLater,
+    leadHours,
+    offerNotifications,
+    decline,
+    skipAll,
+  } = useReminderList();
   return (
     <Screen back title={t('reminders.title')}>
       {offerNotifications && <NotificationSettings onDecline={decline} />}
@@ -25,6 +32,14 @@ export function RemindersScreen(): ReactElement {
           </Card>
         </Section>
       ))}
+      {later > 0 && (
+        <Button
+          small
+          kind="secondary"
+          label={t('reminders.later', { count: later })}
+          onPress={showLater}
+        />
+      )}
       {days.length ? (
         <Button
           small

@@ -1,5 +1,6 @@
 import type { Appointment } from '@barbershop/rules/records';
 import { addDays } from '@barbershop/rules/time';
+import { useState } from 'react';
 import { useRemindersDue } from '@/src/hooks/reminders/useRemindersDue';
 import { useBook } from '@/src/hooks/useBook';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -13,8 +14,15 @@ import {
   writeLedger,
 } from '@/src/store/useReminders';
 
+/** More than a screenful. A busy shop's owner has a hundred due. */
+const ROWS = 12;
+const MORE_ROWS = 24;
+
 interface ReminderList {
   days: { title: string; bookings: Appointment[] }[];
+  /** How many are due after those in `days`. */
+  later: number;
+  showLater: () => void;
   leadHours: number;
   /** Notifications are off, and the barber has not said "Not now". */
   offerNotifications: boolean;
@@ -33,6 +41,8 @@ async function skip(bookings: Appointment[]): Promise<void> {
 
 export function useReminderList(): ReminderList {
   const due = useRemindersDue(useBook((whole) => whole.appointments));
+  const [rows, setRows] = useState(ROWS);
+  const shown = due.slice(0, rows);
   const format = useFormat();
   const today = useToday();
   const leadHours = useBook((book) => book.shop.reminderLeadHours);
@@ -47,10 +57,12 @@ export function useReminderList(): ReminderList {
   const titleOf = ({ start }: Appointment): string =>
     named[format.dayOf(start)] ?? format.date(start);
   return {
-    days: [...new Set(due.map(titleOf))].map((title) => ({
+    days: [...new Set(shown.map(titleOf))].map((title) => ({
       title,
-      bookings: due.filter((booking) => titleOf(booking) === title),
+      bookings: shown.filter((booking) => titleOf(booking) === title),
     })),
+    later: due.length - shown.length,
+    showLater: () => setRows(rows + MORE_ROWS),
     leadHours,
     offerNotifications,
     decline() {

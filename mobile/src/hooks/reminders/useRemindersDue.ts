@@ -12,5 +12,6 @@ export function useRemindersDue(
   const clients = useBook((book) => book.clients);
   const members = useBook((book) => book.members);
   const done = useReminders((state) => state.done);
-  return remindersDue({ shop, appointments, clients, members }, useNow(), done);
+  const now = useNow();
+  return remindersDue({ shop, appointments, clients, members }, now, done);
 }

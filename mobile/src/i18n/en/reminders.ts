@@ -5,6 +5,7 @@ export const reminders = {
   send: 'Remind',
   sendTo: 'Remind {{client}}',
   skip: 'No reminder needed for {{client}}',
+  later: 'Show more ({{count}})',
   skipAll: 'Skip all',
   skipAllTitle_one: 'Skip this reminder?',
   skipAllTitle_other: 'Skip all {{count}} reminders?',
