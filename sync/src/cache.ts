@@ -1,5 +1,10 @@
 /** The server's rows, kept in small keys so that the app starts without it. */
-import { TABLES, type Records, type Table } from '@barbershop/rules/records';
+import {
+  TABLES,
+  type Client,
+  type Records,
+  type Table,
+} from '@barbershop/rules/records';
 import { DAY, iso } from '@barbershop/rules/time';
 import { Draft, NO_ROWS, type Delta, type Tables } from './book';
 import { packRows, unpackRows, type Column } from './columns';
@@ -34,9 +39,8 @@ const SHARDS: Partial<Record<Table, number>> = {
 const LEVELS = ['whole', 'lean', 'none'] as const;
 type Level = (typeof LEVELS)[number];
 
-function shardOf(table: Table, id: string): string {
-  return `${table}/${parseInt(id.slice(-2), 16) % (SHARDS[table] ?? 1) || 0}`;
-}
+const shardOf = (table: Table, id: string): number =>
+  parseInt(id.slice(-2), 16) % (SHARDS[table] ?? 1) || 0;
 
 function isCurrent(row: Records[Table], from: string): boolean {
   if ('end' in row) return row.end > from;
@@ -169,43 +173,41 @@ export class Cache {
     await this.storage.setItem(this.positionKey, JSON.stringify(kept));
   }
 
-  private shardsToWrite(
+  private *shardsToWrite(
     tables: Tables,
     kept: Position,
     deltas: Delta[] | null,
-  ): Map<string, object[]> {
+  ): Generator<[string, object[]]> {
     const from = iso(kept.coveredFrom);
-    const shards = new Map<string, object[]>();
-    const touched = new Set<Table>(deltas ? [] : TABLES);
-    const touch = (table: Table, id: string): void => {
-      touched.add(table);
-      shards.set(shardOf(table, id), []);
-    };
-    for (const { changes, removed } of deltas ?? []) {
-      for (const table of TABLES) {
-        changes[table]?.forEach((row) => touch(table, row.id));
-        removed[table]?.forEach((id) => touch(table, id));
-      }
-      if (!kept.allClients)
-        changes.appointments?.forEach((row) => touch('clients', row.clientId));
-    }
-    const booked = kept.allClients
-      ? null
-      : new Set(
-          [...tables.appointments.values()]
-            .filter((row) => isCurrent(row, from))
-            .map((row) => row.clientId)
-            .concat(this.needs.clientIds()),
-        );
-
-    for (const table of touched) {
-      for (const row of tables[table].values()) {
-        if (table === 'clients' && booked && !booked.has(row.id)) continue;
+    for (const table of TABLES) {
+      const chosen = table === 'clients' && !kept.allClients;
+      const touched = deltas?.flatMap(({ changes, removed }) => [
+        ...(changes[table] ?? []).map((row) => row.id),
+        ...(removed[table] ?? []),
+        ...((chosen && changes.appointments) || []).map((row) => row.clientId),
+      ]);
+      if (touched?.length === 0) continue;
+      const shards = new Map<number, object[]>(
+        touched?.map((id) => [shardOf(table, id), []]),
+      );
+      const rows = chosen
+        ? this.bookedClients(tables, from)
+        : tables[table].values();
+      for (const row of rows) {
         const shard = shardOf(table, row.id);
-        if (!deltas && !shards.has(shard)) shards.set(shard, []);
-        if (isCurrent(row, from)) shards.get(shard)?.push(row);
+        if (!touched && !shards.has(shard)) shards.set(shard, []);
+        const held = shards.get(shard);
+        if (held && isCurrent(row, from)) held.push(row);
       }
+      for (const [shard, held] of shards) yield [`${table}/${shard}`, held];
     }
-    return shards;
+  }
+
+  private bookedClients(tables: Tables, from: string): Client[] {
+    const ids = new Set(this.needs.clientIds());
+    for (const row of tables.appointments.values()) {
+      if (isCurrent(row, from)) ids.add(row.clientId);
+    }
+    return [...ids].flatMap((id) => tables.clients.get(id) ?? []);
   }
 }
