@@ -20,7 +20,7 @@ import { OWNER, createShop, startServer } from './support/server';
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 jest.mock('expo-haptics');
 jest.mock('@/src/components/banners/AgendaBanners', () => ({
-  AgendaBanners: () => null,
+  AgendaBanners: ({ children }) => children,
 }));
 
 const PATIENTLY = { timeout: 60_000 };

@@ -43,6 +43,7 @@ test.each([
       list.map(({ memberId, after, minutes }, n) => ({
         id: `${n}`,
         memberId,
+        serviceIds: [],
         status: 'booked',
         conflict: false,
         start: iso(origin + after * MINUTE),
