@@ -51,5 +51,5 @@ export function IncomeCard({
 
 const styles = StyleSheet.create({
   split: { paddingTop: SPACE.md },
-  part: { flexGrow: 1, minWidth: '45%' },
+  part: { flexGrow: 1, flexBasis: '45%' },
 });
